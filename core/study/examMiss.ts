@@ -1,0 +1,104 @@
+import type { Item } from 'core/bank/types';
+import type { Mistake } from 'core/exam/types';
+import type { Contrast } from 'core/pinyin/contrasts';
+import { CAP_SEC, reviewSec } from 'core/plan/costs';
+import {
+  usedSec,
+  withIntroduced,
+  withoutItem,
+  type DayPlan,
+} from 'core/plan/dayPlan';
+import {
+  todayOf,
+  type Change,
+  type Context,
+  type StudyBank,
+} from 'core/plan/learner';
+import { addTallies } from 'core/plan/tallies';
+import { evidenceFrom, withExamFindings } from 'core/plan/weakness';
+import { recordResult } from 'core/schedule/record';
+import type { ReviewState } from 'core/schedule/reviewState';
+import { plannedQueue } from './queues';
+import { totalEstimateSec } from './today';
+
+/** The card that a mistake goes to: the word's, or else the character's. Never a whole passage. */
+export function itemForMistake(
+  { items }: StudyBank,
+  { syllable, expected }: Pick<Mistake, 'syllable' | 'expected'>,
+  word: string | undefined,
+): Item | undefined {
+  const characters = items.mono.filter(({ text }) => text === syllable);
+  return (
+    items.multi.find(({ text }) => text === word) ??
+    characters.find(({ syllables }) => syllables[0] === expected) ??
+    characters[0]
+  );
+}
+
+export const hasExamMiss = (
+  state: ReviewState | undefined,
+  examId: string,
+): boolean => state?.missedIn?.includes(examId) ?? false;
+
+/** Puts the item among today's reviews if it fits. If not, it is due, so tomorrow's plan finds it. */
+function joinReviews(context: Context, before: DayPlan, item: Item): DayPlan {
+  if (before.reviewIds.includes(item.id)) return before;
+  const day = withoutItem(before, item.id);
+  const bookedSec = usedSec(day) + totalEstimateSec(plannedQueue(context, day));
+  return bookedSec + reviewSec(item) <= CAP_SEC
+    ? { ...day, reviewIds: [...day.reviewIds, item.id] }
+    : day;
+}
+
+/** Takes a mistake from a mock exam into review: it acts as Forgot, once for each exam, and pins the item. */
+export function addExamMiss(
+  context: Context,
+  examId: string,
+  itemId: string,
+): Change {
+  const { learner, bank, now } = context;
+  const item = bank.get(itemId);
+  const before = learner.reviews.get(itemId);
+  if (!item || item.category === 'passage' || hasExamMiss(before, examId))
+    return {};
+
+  const state = recordResult(before, {
+    itemId,
+    result: 'exam_miss',
+    atMs: now.ms,
+    seenOn: null,
+  });
+  const change: Change = {
+    reviews: [
+      {
+        ...state,
+        pinned: true,
+        missedIn: [...(before?.missedIn ?? []), examId],
+      },
+    ],
+  };
+  const day = learner.days.get(todayOf(context));
+  if (day)
+    change.day = joinReviews(
+      context,
+      before ? day : withIntroduced(day, item.category),
+      item,
+    );
+  if (!before)
+    change.profile = {
+      contrasts: addTallies(
+        learner.contrasts,
+        evidenceFrom(item, true, learner.contrasts),
+      ),
+    };
+  return change;
+}
+
+/** Takes the contrasts that a mock exam found weak into the tallies, so that the next days' new items aim at them. */
+export const addExamContrasts = (
+  { learner }: Context,
+  weak: readonly Contrast[],
+): Change =>
+  weak.length > 0
+    ? { profile: { contrasts: withExamFindings(learner.contrasts, weak) } }
+    : {};
