@@ -14,6 +14,12 @@ export const SECTION_FIELDS = [
   'section4',
 ] as const;
 
+/** The answer to a GET when the server can score. A Wi-Fi login page would answer 200. */
+export const READY_STATUS = 204;
+
+/** The Firestore collection that holds a user's results, by exam id. */
+export const resultsPath = (uid: string): string => `users/${uid}/results`;
+
 /** Each reason for which the server refuses an exam, with its HTTP status. None spends anything. */
 export const REFUSAL_STATUS = {
   'bad-request': 400,
