@@ -1,3 +1,4 @@
+import { setExamsForeground, startExams, tickExams } from './exam/lifecycle';
 import { openToday } from './progress/thunks';
 import { emptyTrash } from './recordings/thunks';
 import { opened } from './saving/slice';
@@ -11,6 +12,7 @@ export const launch = (): AppThunk<Promise<boolean>> => async dispatch => {
   if (!(await dispatch(load()))) return false;
   dispatch(openToday());
   dispatch(opened());
+  dispatch(startExams());
   void dispatch(emptyTrash());
   return true;
 };
@@ -21,6 +23,7 @@ export const tick = (): AppThunk => (dispatch, getState) => {
   if (status !== 'ready') return;
   dispatch(checkCountdown());
   dispatch(openToday());
+  dispatch(tickExams());
   if (saveFailed) void dispatch(save());
 };
 
@@ -28,5 +31,6 @@ export const setForeground =
   (inFront: boolean): AppThunk =>
   (dispatch, _getState, { clock }) => {
     dispatch(foregroundChanged({ inFront, monotonicMs: clock.monotonic() }));
+    dispatch(setExamsForeground(inFront));
     dispatch(tick());
   };

@@ -1,3 +1,6 @@
+import { entitlementFields } from 'store/entitlement/slice';
+import { serverFields } from 'store/exam/serverSlice';
+import { examFields } from 'store/exam/state';
 import { progressFields } from 'store/progress/saved';
 import { recordingsFields } from 'store/recordings/slice';
 import { settingsFields } from 'store/settings/slice';
@@ -6,9 +9,12 @@ import type { FieldRows, SavedFields, Snapshot } from './fields';
 import { savingFields } from './slice';
 
 const LAYOUT: { [Slice in keyof RootState]?: SavedFields<RootState[Slice]> } = {
+  entitlement: entitlementFields,
+  exam: examFields,
   progress: progressFields,
   recordings: recordingsFields,
   saving: savingFields,
+  server: serverFields,
   settings: settingsFields,
 };
 
