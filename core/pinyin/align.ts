@@ -7,7 +7,7 @@ export interface AlignedCharacter {
 }
 
 export const isHanzi = (character: string): boolean =>
-  /^[〇\u3400-\u9fff]$/.test(character);
+  /^[〇\u3400-\u9fff\u{20000}-\u{323af}]$/u.test(character);
 
 /** Pairs each character of a text with its syllable: 这儿 is two characters and one syllable. */
 export function alignText(

@@ -87,10 +87,10 @@ const SLIPS: Record<Exclude<Contrast, 'sandhi' | 'neutral'>, Slip> = {
   'r/l': oneWay('initial', ['r', 'l']),
   'in/ing': bothWays('final', ['in', 'ing']),
   'en/eng': bothWays('final', ['en', 'eng']),
-  'an/ang': bothWays('final', ['an', 'ang'], ['uan', 'uang']),
+  'an/ang': bothWays('final', ['an', 'ang'], ['ian', 'iang'], ['uan', 'uang']),
   'ü/i': oneWay('final', ['v', 'i'], ['ve', 'ie'], ['van', 'ian'], ['vn', 'in']),
   'o/e': oneWay('final', ['o', 'e']),
-  aspiration: oneWay('initial', ['p', 'b'], ['t', 'd'], ['k', 'g'], ['q', 'j']),
+  aspiration: oneWay('initial', ['p', 'b'], ['t', 'd'], ['k', 'g'], ['q', 'j'], ['c', 'z'], ['ch', 'zh']),
   'tone2/3': bothWays('tone', [2, 3]),
   'tone1/4': bothWays('tone', [1, 4]),
   erhua: oneWay('erhua', [true, false]),
@@ -121,10 +121,14 @@ export function contrastsOf(
   });
 }
 
-/** The contrast that was lost when one syllable was heard for another. */
+/** The contrast that was lost when one syllable was heard for another, over-correction included. */
 export function contrastBetween(
   expected: Syllable,
   heard: Syllable,
 ): Contrast | undefined {
-  return CONTRASTS.find(contrast => twinOf(expected, contrast) === heard);
+  return CONTRASTS.find(
+    contrast =>
+      twinOf(expected, contrast) === heard ||
+      twinOf(heard, contrast) === expected,
+  );
 }

@@ -33,7 +33,9 @@ function soundsOf(spelling: string): Sounds {
   return { initial, final: UNABBREVIATED[rest] ?? rest } as Sounds;
 }
 
-const soundKey = ({ initial, final }: Sounds): string => `${initial}+${final}`;
+/** The vowels of zi and zhi follow from the initial, so either stands for the other. */
+const soundKey = ({ initial, final }: Sounds): string =>
+  `${initial}+${final === '-izh' ? '-iz' : final}`;
 
 const SOUNDS_BY_SPELLING = new Map(
   SPELLINGS.map(spelling => [spelling, soundsOf(spelling)]),
