@@ -21,18 +21,32 @@ import type { ReviewState } from 'core/schedule/reviewState';
 import { plannedQueue } from './queues';
 import { totalEstimateSec } from './today';
 
-/** The card that a mistake goes to: the word's, or else the character's. Never a whole passage. */
-export function itemForMistake(
+/** A mistake, with the word that it was made in if there is one. */
+export type Misreading = Pick<Mistake, 'syllable' | 'expected'> & {
+  word?: string;
+};
+
+/** The card that each mistake goes to: the word's, or else the character's. Never a whole passage. */
+export function itemsForMistakes(
   { items }: StudyBank,
-  { syllable, expected }: Pick<Mistake, 'syllable' | 'expected'>,
-  word: string | undefined,
-): Item | undefined {
-  const characters = items.mono.filter(({ text }) => text === syllable);
-  return (
-    items.multi.find(({ text }) => text === word) ??
-    characters.find(({ syllables }) => syllables[0] === expected) ??
-    characters[0]
+  mistakes: readonly Misreading[],
+): (Item | undefined)[] {
+  const cardsByText = new Map<string | undefined, Item[]>();
+  mistakes.forEach(({ syllable, word }) =>
+    cardsByText.set(syllable, []).set(word, []),
   );
+  const collect = (item: Item): unknown =>
+    cardsByText.get(item.text)?.push(item);
+  items.multi.forEach(collect);
+  items.mono.forEach(collect);
+  return mistakes.map(({ syllable, expected, word }) => {
+    const characters = cardsByText.get(syllable) ?? [];
+    return (
+      cardsByText.get(word)?.find(({ category }) => category === 'multi') ??
+      characters.find(({ syllables }) => syllables[0] === expected) ??
+      characters[0]
+    );
+  });
 }
 
 export const hasExamMiss = (

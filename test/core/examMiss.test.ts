@@ -1,6 +1,9 @@
 import { DAY_MS } from 'core/calendar/day';
-import type { Mistake } from 'core/exam/types';
-import { addExamMiss, itemForMistake } from 'core/study/examMiss';
+import {
+  addExamMiss,
+  itemsForMistakes,
+  type Misreading,
+} from 'core/study/examMiss';
 import { bankOf, countedBank, stubItem } from './support/countedBank';
 import { dayPlan, openLater, planned, study, today } from './support/studying';
 
@@ -12,12 +15,20 @@ test("a mistake goes to its word's card, or else its character's", () => {
     stubItem('mono', 2, { text: '行', syllables: ['hang2'] }),
     stubItem('multi', 1, { text: '银行' }),
   ]);
-  const cardFor = (syllable: string, expected: string, word?: string) =>
-    itemForMistake(cards, { syllable, expected } as Mistake, word)?.id;
-  expect(cardFor('行', 'hang2', '银行')).toBe('multi-1');
-  expect(cardFor('行', 'hang2', '行列')).toBe('mono-2');
-  expect(cardFor('行', 'heng2')).toBe('mono-1');
-  expect(cardFor('龘', 'da2')).toBeUndefined();
+  const mistakes = [
+    { syllable: '行', expected: 'hang2', word: '银行' },
+    { syllable: '行', expected: 'hang2', word: '行列' },
+    { syllable: '行', expected: 'hang2', word: '行' },
+    { syllable: '行', expected: 'heng2' },
+    { syllable: '龘', expected: 'da2' },
+  ] as Misreading[];
+  expect(itemsForMistakes(cards, mistakes).map(item => item?.id)).toEqual([
+    'multi-1',
+    'mono-2',
+    'mono-2',
+    'mono-1',
+    undefined,
+  ]);
 });
 
 describe('an exam miss', () => {
