@@ -1,0 +1,85 @@
+import { isHanzi } from 'core/pinyin/align';
+import type { MarkedText } from 'tools/content/text/markup';
+import type { CharacterReading } from './erhua';
+import { loadLexicon } from './lexicon';
+import { readWords, type ReadWord } from './readings';
+import { createWordSplitter } from './words';
+
+export interface PlacedWord extends ReadWord {
+  /** Where its first character stands in the body. */
+  position: number;
+  readings: readonly CharacterReading[];
+}
+
+/** Quotation marks part words, but the voice runs on through them. */
+const UNSPOKEN = /[“”‘’「」『』《》〈〉·]/;
+
+interface Run {
+  position: number;
+  text: string;
+}
+
+/** For each clause, its runs of characters that no word may straddle. */
+function splitClauses({ body, pauses }: MarkedText): Run[][] {
+  const clauses: Run[][] = [[]];
+  let run: Run | undefined;
+  Array.from(body).forEach((character, position) => {
+    if (!isHanzi(character)) {
+      run = undefined;
+      if (!UNSPOKEN.test(character)) clauses.push([]);
+    } else if (run && !pauses.has(position)) run.text += character;
+    else {
+      run = { position, text: character };
+      clauses.at(-1)?.push(run);
+    }
+  });
+  return clauses.filter(runs => runs.length > 0);
+}
+
+function corrected(
+  word: ReadWord,
+  position: number,
+  { corrections }: MarkedText,
+): PlacedWord {
+  const characters = Array.from(word.text);
+  const readings = characters.map((character, offset) => {
+    const reading = corrections.get(position + offset) ?? word.readings[offset];
+    if (reading) return reading;
+    throw new Error(
+      `No reading is known for ${character}. Give it one in the text, as in 地(de).`,
+    );
+  });
+  const isSettled = characters.some((_, offset) =>
+    corrections.has(position + offset),
+  );
+  return {
+    ...word,
+    position,
+    readings,
+    alternatives: isSettled ? [] : word.alternatives,
+  };
+}
+
+/** Gives the words of each clause, read in dictionary tones with the author's corrections. */
+export type ClauseReader = (text: MarkedText) => PlacedWord[][];
+
+export async function loadClauseReader(): Promise<ClauseReader> {
+  const lexicon = await loadLexicon();
+  const splitWords = createWordSplitter(lexicon);
+  return text =>
+    splitClauses(text).map(runs => {
+      const positions = runs.flatMap(run =>
+        Array.from(run.text, (_, offset) => run.position + offset),
+      );
+      return readWords(
+        lexicon,
+        runs.flatMap(run => splitWords(run.text)),
+      ).map(word => {
+        const [position = 0] = positions.splice(
+          0,
+          Array.from(word.text).length,
+        );
+        return corrected(word, position, text);
+      });
+    });
+}
