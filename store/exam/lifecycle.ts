@@ -2,7 +2,7 @@ import { followMembership, refreshEntitlement } from 'store/entitlement/thunks';
 import type { AppThunk } from 'store/types';
 import { sendDue, sendNow } from './sending';
 import { reachChanged } from './serverSlice';
-import { tellRoom } from './sitting';
+import { tellRoom } from './room';
 
 /** Finds out whether an exam sent now could be scored. A warning on show stays until the answer comes. */
 export const checkReach =
