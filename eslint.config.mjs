@@ -6,7 +6,7 @@ import typescript from 'typescript-eslint';
 /** Imports run one way: each folder names the others that it may import. */
 const MAY_IMPORT = {
   core: ['assets'],
-  constants: [],
+  constants: ['core'],
   utils: ['core'],
   styles: ['constants', 'assets'],
   i18n: ['core'],

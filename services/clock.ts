@@ -1,3 +1,6 @@
+// React Native has this global, and its types leave it out.
+declare const performance: { now(): number };
+
 export interface Clock {
   /** The wall clock, in ms since 1970. The user can move it. */
   now(): number;

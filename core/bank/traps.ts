@@ -1,0 +1,78 @@
+import { syllableCharacters } from 'core/pinyin/align';
+import { contrastsOf, twinOf, type Contrast } from 'core/pinyin/contrasts';
+import { NEUTRAL_TONE } from 'core/pinyin/sounds';
+import { parseSyllable, type Syllable } from 'core/pinyin/syllable';
+import type { Bank, Character, Reading, Word } from './types';
+
+export interface Trap {
+  contrast: Contrast;
+  /** The syllable at risk, or its whole word where it cannot be said on its own. */
+  right: Pick<Reading, 'text' | 'spoken'>;
+  /** What comes out when the contrast is lost, where that can be said on its own. */
+  twin: Syllable | undefined;
+}
+
+/** A word that has one of these is in the test because of it. */
+const WORD_CONTRASTS: readonly Contrast[] = ['erhua', 'neutral', 'sandhi'];
+
+function standsAlone(syllable: Syllable): boolean {
+  const { tone, erhua } = parseSyllable(syllable);
+  return tone !== NEUTRAL_TONE && !erhua;
+}
+
+function trapsIn({ text, syllables, spoken }: Character | Word): Trap[] {
+  const characters = syllableCharacters(text, syllables);
+  return spoken.flatMap((syllable, index) => {
+    const written = syllables[index] ?? syllable;
+    const right = standsAlone(syllable)
+      ? { text: characters[index] ?? '', spoken: [syllable] }
+      : { text, spoken };
+    return contrastsOf([written], [syllable]).map(contrast => {
+      const twin = contrast === 'sandhi' ? written : twinOf(syllable, contrast);
+      return {
+        contrast,
+        right,
+        twin: twin && standsAlone(twin) ? twin : undefined,
+      };
+    });
+  });
+}
+
+/** Where this learner is most likely to go wrong on a card. `weak` lists her weakest contrast first. */
+export function trapFor(
+  item: Character | Word,
+  weak: readonly Contrast[],
+): Trap | undefined {
+  const traps = trapsIn(item);
+  const inOrder = (contrasts: readonly Contrast[]): Trap[] =>
+    contrasts.flatMap(contrast =>
+      traps.filter(trap => trap.contrast === contrast),
+    );
+  return (
+    inOrder([...weak, ...WORD_CONTRASTS])[0] ??
+    inOrder(item.contrasts).find(({ twin }) => twin)
+  );
+}
+
+const charactersBySyllable = new WeakMap<
+  Bank,
+  Map<Syllable | undefined, string>
+>();
+
+/** The commonest character that is read only this way. */
+export function characterFor(
+  bank: Bank,
+  syllable: Syllable,
+): string | undefined {
+  let characters = charactersBySyllable.get(bank);
+  if (!characters) {
+    const unambiguous = bank.items.mono.filter(
+      ({ readings }) => readings.length === 1,
+    );
+    characters = new Map(
+      unambiguous.reverse().map(({ readings, text }) => [readings[0], text]),
+    );
+    charactersBySyllable.set(bank, characters);
+  }
+  return characters.get(syllable);
+}
