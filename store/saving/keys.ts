@@ -10,9 +10,9 @@ export const isOfNewerFormat = (key: string): boolean =>
   Number(/^v(\d+)\//.exec(key)?.[1]) > FORMAT;
 
 /** AsyncStorage binds each key of a call as an SQL variable, and older Android allows 999. */
-const KEYS_PER_CALL = 500;
+const KEYS_PER_CALL = 999;
 
-export const inCalls = (keys: readonly string[]): string[][] =>
-  Array.from({ length: Math.ceil(keys.length / KEYS_PER_CALL) }, (_, index) =>
-    keys.slice(index * KEYS_PER_CALL, (index + 1) * KEYS_PER_CALL),
+export const inCalls = <Row>(rows: readonly Row[]): Row[][] =>
+  Array.from({ length: Math.ceil(rows.length / KEYS_PER_CALL) }, (_, index) =>
+    rows.slice(index * KEYS_PER_CALL, (index + 1) * KEYS_PER_CALL),
   );

@@ -60,10 +60,10 @@ export function createWriter(storage: Storage, stored: Stored): Writer {
         else rows[key] = JSON.stringify(value);
       }
       const removedKeys = [...removed].filter(key => !(key in rows));
-      await storage.setMany({
-        ...rows,
-        [REMOVED_KEY]: JSON.stringify(removedKeys),
-      });
+      rows[REMOVED_KEY] = JSON.stringify(removedKeys);
+      // Nothing that the learner does changes rows enough for a second call. Setting aside a ruined store can.
+      for (const call of inCalls(Object.entries(rows)))
+        await storage.setMany(Object.fromEntries(call));
       staleKeys = removedKeys;
     }
     written = snapshot;

@@ -76,8 +76,9 @@ const moveSession =
     const before = study.sitting?.session;
     if (!before) return;
     const session = move(before, contextOf(progress, bank, clock.now()));
-    if (session.step.action !== before.step.action)
-      dispatch(sessionMoved({ session, monotonicMs: clock.monotonic() }));
+    if (session.step.action === before.step.action) return;
+    dispatch(sessionMoved({ session, monotonicMs: clock.monotonic() }));
+    dispatch(openToday());
   };
 
 export const checkCountdown = (): AppThunk =>
