@@ -3,8 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from 'hooks/useFormat';
-import { useAppSelector } from 'hooks/useStore';
-import { selectAttemptsOf } from 'store/recordings/selectors';
+import { useAttempts } from 'hooks/useAttempts';
 import { layout } from 'styles/layout';
 import { Button } from './Button';
 import { PlayButton } from './PlayButton';
@@ -19,7 +18,7 @@ export function AttemptsButton({
 }): ReactElement | null {
   const { t } = useTranslation('study');
   const format = useFormat();
-  const attempts = useAppSelector(state => selectAttemptsOf(state, itemId));
+  const attempts = useAttempts(itemId);
   const [open, setOpen] = useState(false);
   if (attempts.length === 0) return null;
   return (

@@ -24,8 +24,7 @@ export function CopybookSquare({
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Rect
-            x={0.5}
-            y={0.5}
+            transform="translate(0.5 0.5)"
             width={99}
             height={99}
             rx={10}

@@ -6,8 +6,7 @@ import type { Item } from 'core/bank/types';
 import { useAttemptRecorder } from 'hooks/useAttemptRecorder';
 import { useModelTrack } from 'hooks/useModelTrack';
 import { useServices } from 'hooks/useServices';
-import { useAppSelector } from 'hooks/useStore';
-import { selectAttemptsOf } from 'store/recordings/selectors';
+import { useAttempts } from 'hooks/useAttempts';
 import { layout } from 'styles/layout';
 import { PlayButton } from './PlayButton';
 import { RecordButton, RecordingProblem } from './RecordButton';
@@ -25,7 +24,7 @@ export const ListenAndRecord = memo(function ListenAndRecord({
   const clip = modelClip(useServices().bank, item);
   const model = useModelTrack(clip);
   const recorder = useAttemptRecorder(item.id);
-  const latest = useAppSelector(state => selectAttemptsOf(state, item.id)[0]);
+  const [latest] = useAttempts(item.id);
   return (
     <Stack gap="s">
       <Row wrap gap="s">

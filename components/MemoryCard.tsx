@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { forgettingCurve } from 'core/schedule/curve';
 import { useFormat } from 'hooks/useFormat';
 import { useServices } from 'hooks/useServices';
-import { useAppSelector } from 'hooks/useStore';
-import { selectReviewState } from 'store/progress/selectors';
+import { useReviewState } from 'hooks/useReviewState';
 import { percent } from 'utils/percent';
 import { Card } from './Card';
 import { CurveChart } from './CurveChart';
@@ -22,7 +21,7 @@ export function MemoryCard({
   const format = useFormat();
   const { clock } = useServices();
   const [nowMs] = useState(() => clock.now());
-  const state = useAppSelector(root => selectReviewState(root, itemId));
+  const state = useReviewState(itemId);
   if (!state) return null;
   const curve = forgettingCurve(state, nowMs);
   return (

@@ -3,7 +3,7 @@ import type { Item } from 'core/bank/types';
 import { isLocked } from 'core/plan/access';
 import type { ReviewState } from 'core/schedule/reviewState';
 import { selectIsMember } from 'store/entitlement/selectors';
-import { selectReviewState } from 'store/progress/selectors';
+import { useReviewState } from './useReviewState';
 import { useAppSelector } from './useStore';
 
 interface ItemAccess {
@@ -15,7 +15,7 @@ interface ItemAccess {
 
 export function useItemAccess(item: Item): ItemAccess {
   const navigation = useNavigation();
-  const state = useAppSelector(root => selectReviewState(root, item.id));
+  const state = useReviewState(item.id);
   const member = useAppSelector(selectIsMember);
   return {
     state,

@@ -1,4 +1,4 @@
-import { mapping as eva } from '@eva-design/eva';
+import eva from '@eva-design/eva/mapping.json';
 import {
   MAIN_BUTTON_HEIGHT,
   RADIUS,
