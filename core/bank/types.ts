@@ -52,6 +52,8 @@ export interface Character extends ItemBase {
 
 export interface Word extends ItemBase {
   category: 'multi';
+  /** Another way to say it that passes: some words may end in a neutral tone or a full one. */
+  alsoSpoken?: readonly Syllable[];
 }
 
 /** A reading passage. Its `text` is the body, and its `order` is the number that it is listed under. */
@@ -89,6 +91,11 @@ export interface Bank {
   };
   topics: readonly string[];
   contrastTips: Readonly<Record<Contrast, Bilingual>>;
+  /** Under each dictionary syllable, the characters and words that have it, in listed order. */
+  bySyllable: {
+    mono: ReadonlyMap<Syllable, readonly Character[]>;
+    multi: ReadonlyMap<Syllable, readonly Word[]>;
+  };
   get(id: string): Item | undefined;
   /** The model audio of a syllable or a word. */
   clipFor(spoken: readonly Syllable[]): Clip;
