@@ -54,25 +54,11 @@ export function trapFor(
   );
 }
 
-const charactersBySyllable = new WeakMap<
-  Bank,
-  Map<Syllable | undefined, string>
->();
-
 /** The commonest character that is read only this way. */
-export function characterFor(
+export const characterFor = (
   bank: Bank,
   syllable: Syllable,
-): string | undefined {
-  let characters = charactersBySyllable.get(bank);
-  if (!characters) {
-    const unambiguous = bank.items.mono.filter(
-      ({ readings }) => readings.length === 1,
-    );
-    characters = new Map(
-      unambiguous.reverse().map(({ readings, text }) => [readings[0], text]),
-    );
-    charactersBySyllable.set(bank, characters);
-  }
-  return characters.get(syllable);
-}
+): string | undefined =>
+  bank.bySyllable.mono
+    .get(syllable)
+    ?.find(({ readings }) => readings.length === 1)?.text;

@@ -1,0 +1,28 @@
+import type { BillingMode } from 'dev/billing/localBilling';
+
+/** What the panel beside the phone pretends. It is kept where both pages can read it. */
+export interface Simulation {
+  clockOffsetMs: number;
+  offline: boolean;
+  billingMode: BillingMode;
+}
+
+const KEY = 'simulation';
+
+const NOTHING_PRETENDED: Simulation = {
+  clockOffsetMs: 0,
+  offline: false,
+  billingMode: 'normal',
+};
+
+export const readSimulation = (): Simulation => ({
+  ...NOTHING_PRETENDED,
+  ...(JSON.parse(localStorage.getItem(KEY) ?? '{}') as Partial<Simulation>),
+});
+
+export function simulate(change: Partial<Simulation>): void {
+  localStorage.setItem(KEY, JSON.stringify({ ...readSimulation(), ...change }));
+}
+
+export const simulatedNow = (): number =>
+  Date.now() + readSimulation().clockOffsetMs;

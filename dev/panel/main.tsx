@@ -1,0 +1,4 @@
+import { mount } from 'dev/browser/mount';
+import { Workbench } from './Workbench';
+
+mount(<Workbench />);

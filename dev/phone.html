@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="zh-CN">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./browser/phone.css" />
+    <title>字正 Zizheng</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./browser/main.tsx"></script>
+  </body>
+</html>
