@@ -12,14 +12,19 @@ export const References = v.array(
 
 export type Reference = v.InferOutput<typeof References>[number];
 
-export const DIFFERENCES = ['polyphone', 'neutral tone', 'erhua'] as const;
+export const DIFFERENCES = [
+  'polyphone',
+  'light particle',
+  'neutral tone',
+  'erhua',
+] as const;
 
 export type Difference = (typeof DIFFERENCES)[number];
 
 /** A reference writes how these change with their neighbours, which dictionary tones do not. */
 const CHANGING = /[一不啊]/;
 
-/** With these, a light syllable is another word, not the same one said lightly. */
+/** With these, a light syllable may be another word, so they are counted apart: 得 de and dé. */
 const PARTICLES = /[得着地的了]/;
 
 function differenceOf(
@@ -32,9 +37,8 @@ function differenceOf(
   const isLightened =
     withTone(expected, NEUTRAL_TONE) === read ||
     withTone(read, NEUTRAL_TONE) === expected;
-  return isLightened && !PARTICLES.test(character)
-    ? 'neutral tone'
-    : 'polyphone';
+  if (!isLightened) return 'polyphone';
+  return PARTICLES.test(character) ? 'light particle' : 'neutral tone';
 }
 
 function expectedReadings({ number, pinyin }: Reference): CharacterReading[] {

@@ -2,7 +2,8 @@ import { isHanzi } from 'core/pinyin/align';
 import type { MarkedText } from 'tools/content/text/markup';
 import type { CharacterReading } from './erhua';
 import { loadLexicon } from './lexicon';
-import { readWords, type ReadWord } from './readings';
+import { readWord, type ReadWord } from './readings';
+import { withSuffixes } from './suffixes';
 import { createWordSplitter } from './words';
 
 export interface PlacedWord extends ReadWord {
@@ -71,15 +72,16 @@ export async function loadClauseReader(): Promise<ClauseReader> {
       const positions = runs.flatMap(run =>
         Array.from(run.text, (_, offset) => run.position + offset),
       );
-      return readWords(
-        lexicon,
-        runs.flatMap(run => splitWords(run.text)),
-      ).map(word => {
-        const [position = 0] = positions.splice(
-          0,
-          Array.from(word.text).length,
-        );
-        return corrected(word, position, text);
-      });
+      return runs
+        .flatMap(run => splitWords(run.text))
+        .map((word, index, words) => readWord(lexicon, words, word, index))
+        .map(withSuffixes)
+        .map(word => {
+          const [position = 0] = positions.splice(
+            0,
+            Array.from(word.text).length,
+          );
+          return corrected(word, position, text);
+        });
     });
 }

@@ -32,10 +32,10 @@ export const contextOf = (words: readonly Word[], index: number): Context => ({
 });
 
 export const firstFit = (
-  rules: readonly Rule[] | undefined,
+  rules: readonly Rule[],
   context: Context,
 ): Rule | undefined =>
-  rules?.find(
+  rules.find(
     ([, text = ANYWHERE, tags = ANYWHERE]) =>
       text.test(context.text) && tags.test(context.tags),
   );

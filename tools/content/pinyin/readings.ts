@@ -19,6 +19,12 @@ export interface ReadWord extends Word {
 
 const RULES: Rules = { ...GRAMMAR_RULES, ...SENSE_RULES, ...WORD_RULES };
 
+/** Common words whose other readings are not worth a proofreader's time… */
+const SAFE =
+  /^(?:[这那要给把更与便将几曾没头边片的个么上里吧呢吗啊呀]|不是|[起出]来|告诉|土地|多少)$/;
+/** …and those whose other readings are, where a rule has chosen one. */
+const SAFE_BY_DEFAULT = /^[了着过都还和只好看中]$/;
+
 /** pinyin-pro's reading of each character. */
 export const plainReadings = (text: string): (CharacterReading | undefined)[] =>
   pinyin(text, { type: 'array', toneType: 'num', toneSandhi: false }).map(
@@ -43,14 +49,35 @@ function doubledReadings(lexicon: Lexicon, base: string): ReadWord['readings'] {
   });
 }
 
-/** Rules decide first, then the dictionary, and pinyin-pro among the dictionary's readings. */
-function readWord(
+/** pinyin-pro's reading of a word, if its neighbours make it another than the word has alone. */
+function readingInCompound(
+  words: readonly Word[],
+  word: Word,
+  index: number,
+): ReadWord['readings'] | undefined {
+  const [before = '', after = ''] = [
+    words[index - 1]?.text,
+    words[index + 1]?.text,
+  ];
+  const alone = plainReadings(word.text);
+  const readings = plainReadings(before + word.text + after).splice(
+    Array.from(before).length,
+    alone.length,
+  );
+  return readings.join() === alone.join() ? undefined : readings;
+}
+
+/**
+ * Reads a word of a clause in dictionary tones. A rule for an exception decides first, then a
+ * compound that only pinyin-pro knows, then the rules' default, and last the dictionary.
+ */
+export function readWord(
   lexicon: Lexicon,
   words: readonly Word[],
   word: Word,
   index: number,
 ): ReadWord {
-  const base = undoubled(lexicon, word.text);
+  const base = undoubled(word.text);
   if (base)
     return {
       ...word,
@@ -59,66 +86,29 @@ function readWord(
     };
 
   const listed = lexicon.get(word.text) ?? [];
-  const rules = RULES[word.text];
-  const rule = rules && firstFit(rules, contextOf(words, index));
-  if (!rule && listed.length === 1 && listed[0])
-    return { ...word, readings: listed[0], alternatives: [] };
-
-  const plain = plainReadings(word.text);
-  const [closest = plain] = [...listed].sort(
-    (first, second) => agreement(second, plain) - agreement(first, plain),
-  );
-  const readings = rule?.[0].split(' ') ?? closest;
-  const rivals =
-    rules && rules.length > 1
-      ? rules.map(([reading]) => reading)
-      : listed.map(each => each.join(' '));
-  const alternatives = [...new Set(rivals)]
-    .filter(rival => rival !== readings.join(' '))
-    .map(rival => rival.split(' '));
-  return { ...word, readings, alternatives };
-}
-
-/** Such as 手里 and 墙上, but not 公里, 故里 or the name 阿里. */
-const endsInLocation = ({ text, tag }: Word): boolean =>
-  (/[^公英海华故邻]里$/.test(text) && !/^(?:[mqi]|n[rsz])/.test(tag)) ||
-  (/.上$/.test(text) && /^[sf]/.test(tag) && !/[以之早向]上$/.test(text));
-
-/** A place's 里 or 上 is light, as is a verb's repeat (找找). A 儿 that belongs to no word is erhua. */
-function withSuffixes(
-  word: ReadWord,
-  previous: ReadWord | undefined,
-): ReadWord {
-  const last = word.readings.at(-1);
-  if (last && endsInLocation(word))
+  const rules = RULES[word.text] ?? [];
+  if (rules.length === 0 && listed.length <= 1)
     return {
       ...word,
-      readings: word.readings.with(-1, withTone(last, NEUTRAL_TONE)),
+      readings: listed[0] ?? plainReadings(word.text),
+      alternatives: [],
     };
-  if (!previous) return word;
-  const [reading] = previous.readings;
-  if (word.text === '儿' && !/^e?r\d/.test(previous.readings.at(-1) ?? ''))
-    return { ...word, readings: [ERHUA], alternatives: [['er2']] };
-  if (
-    word.text === previous.text &&
-    word.readings.length === 1 &&
-    word.tag === 'v' &&
-    reading
-  )
-    return {
-      ...word,
-      readings: [withTone(reading, NEUTRAL_TONE)],
-      alternatives: [[reading]],
-    };
-  return word;
-}
 
-/** Gives each word of a clause its reading, in dictionary tones. */
-export function readWords(
-  lexicon: Lexicon,
-  words: readonly Word[],
-): ReadWord[] {
-  return words
-    .map((word, index) => readWord(lexicon, words, word, index))
-    .map((word, index, read) => withSuffixes(word, read[index - 1]));
+  const rule = firstFit(rules, contextOf(words, index));
+  const isException = rule !== rules.at(-1);
+  const compound =
+    isException || word.text in GRAMMAR_RULES
+      ? undefined
+      : readingInCompound(words, word, index);
+  const guess = compound ?? rule?.[0].split(' ') ?? plainReadings(word.text);
+  const candidates = new Set([
+    ...rules.map(([reading]) => reading),
+    ...(listed.length > 1 ? listed.map(each => each.join(' ')) : []),
+  ]);
+  const [readings = guess, ...alternatives] = Array.from(candidates, each =>
+    each.split(' '),
+  ).sort((first, second) => agreement(second, guess) - agreement(first, guess));
+  const isSafe =
+    SAFE.test(word.text) || (!isException && SAFE_BY_DEFAULT.test(word.text));
+  return { ...word, readings, alternatives: isSafe ? [] : alternatives };
 }

@@ -11,7 +11,8 @@ const USUAL_READINGS = `
   花儿 hua1 r5, 重点 zhong4 dian3, 空地 kong4 di4, 散落 san4 luo4, 明朝 ming2 chao2, 当时 dang1 shi2,
   当年 dang1 nian2, 当天 dang4 tian1, 当晚 dang4 wan3, 温和 wen1 he2, 多少 duo1 shao5, 女人 nv3 ren2,
   一个 yi1 ge4, 另一个 ling4 yi1 ge4, 几个 ji3 ge4, 还是 hai2 shi4, 真是 zhen1 shi4, 刚刚 gang1 gang1, 看来 kan4 lai2,
-  露出 lou4 chu1`;
+  露出 lou4 chu1, 差事 chai1 shi5, 厚薄 hou4 bo2, 粘连 zhan1 lian2, 中式 zhong1 shi4,
+  调拨 diao4 bo1, 当夜 dang4 ye4, 组成部分 zu3 cheng2 bu4 fen5`;
 
 export const WORD_RULES: Rules = {
   ...Object.fromEntries(
@@ -25,7 +26,7 @@ export const WORD_RULES: Rules = {
     ['dong1 xi5'],
   ],
   地方: [['di4 fang1', /_(?:政府|特色|戏|志|性|官)/], ['di4 fang5']],
-  人家: [['ren2 jia1', /[户的有村下里]_/], ['ren2 jia5']],
+  人家: [['ren2 jia1', /[户的有些村下里]_/], ['ren2 jia5']],
   精神: [['jing1 shen5', /(?:[很真挺]|抖擞)_/], ['jing1 shen2']],
   结果: [['jie1 guo3', /(?:开花|不)_/], ['jie2 guo3']],
   教会: [['jiao1 hui4', /_[了我你他她]/], ['jiao4 hui4']],
@@ -37,5 +38,14 @@ export const WORD_RULES: Rules = {
   地道: [['di4 dao5', /[很真不]_|_的/], ['di4 dao4']],
   同行: [['tong2 xing2', /[与和跟路].*_|_的/], ['tong2 hang2']],
   睡着: [['shui4 zhe5', /[地在正]_(?!了)/], ['shui4 zhao2']],
+  穿着: [
+    ['chuan1 zhuo2', /的_|_(?:$|打扮)/],
+    ['chuan1 zhuo2', /_..$/, /_a2/],
+    ['chuan1 zhe5'],
+  ],
+  一行: [['yi1 xing2', /们_|_.{0,3}人/], ['yi1 hang2']],
+  为人: [['wei2 ren2', /的_|_(?:$|的|处世|正直|师表|[很之])/], ['wei4 ren2']],
+  点着: [['dian3 zhao2', /_(?:了|$)/], ['dian3 zhe5']],
+  转动: [['zhuan3 dong4', /_(?:身|腰|脖)/], ['zhuan4 dong4']],
   过去: [['guo4 qu5', ANYWHERE, /^v1_/], ['guo4 qu4']],
 };
