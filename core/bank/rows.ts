@@ -1,4 +1,5 @@
 import { CONTRASTS, type Contrast } from 'core/pinyin/contrasts';
+import type { Syllable } from 'core/pinyin/syllable';
 import type { Character, Word } from './types';
 
 /** A row is one string of fields. Those at its end are left off when empty. */
@@ -29,12 +30,15 @@ function readContrasts(letters: string): readonly Contrast[] {
 /** Read by index: destructuring runs an iterator, which is slow without a JIT. */
 type Fields = [string, string, string, string?, string?];
 
+export const characterId = (text: string, reading: Syllable): string =>
+  'c:' + text + reading;
+
 /** character | reading | contrasts | hint word | other readings */
 export function readCharacterRow(row: string, index: number): Character {
   const fields = row.split(FIELD_SEPARATOR) as Fields;
   const syllables = [fields[1]];
   return {
-    id: 'c:' + fields[0] + fields[1],
+    id: characterId(fields[0], fields[1]),
     category: 'mono',
     order: index + 1,
     text: fields[0],

@@ -47,17 +47,22 @@ const SPELLING_BY_SOUNDS = new Map(
   ]),
 );
 
+export const isErhua = (syllable: Syllable): boolean =>
+  syllable[syllable.length - 2] === 'r' && syllable.slice(0, -1) !== 'er';
+
+/** The syllable without its tone and its erhua. */
+export const spellingOf = (syllable: Syllable): string =>
+  syllable.slice(0, isErhua(syllable) ? -2 : -1);
+
 function partsOf(text: string): SyllableParts | undefined {
-  const letters = text.slice(0, -1);
-  const erhua = letters !== 'er' && letters.endsWith('r');
-  const sounds = SOUNDS_BY_SPELLING.get(erhua ? letters.slice(0, -1) : letters);
+  const sounds = SOUNDS_BY_SPELLING.get(spellingOf(text));
   const tone = Number(text.slice(-1));
   if (!sounds || !(tone >= 1 && tone <= 5)) return undefined;
   return {
     initial: sounds.initial,
     final: sounds.final,
     tone: tone as Tone,
-    erhua,
+    erhua: isErhua(text),
   };
 }
 
