@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { finished } from 'node:stream/promises';
+import { pipeline } from 'node:stream/promises';
 import busboy from 'busboy';
 
 export interface Form {
@@ -28,6 +28,6 @@ export async function parseForm(
         )
         .on('error', error => parser.destroy(error));
     });
-  await finished(parser.end(body));
+  await pipeline([body], parser);
   return form;
 }

@@ -25,7 +25,12 @@ runCommand(async () => {
   const emulators = await startEmulators();
   try {
     if (only !== 'browser')
-      await runSuite('server', ['tsx', '--test', ...serverTests]);
+      await runSuite('server', [
+        'tsx',
+        '--test',
+        '--test-reporter=spec',
+        ...serverTests,
+      ]);
     if (only !== 'server')
       await runSuite('browser', ['playwright', 'test', ...args]);
   } finally {

@@ -9,7 +9,13 @@ import { answer, type Backend } from 'functions/answer';
 import { Ledger } from 'functions/ledger';
 import { adminAuth, adminDatabase, recordOf } from './support/admin';
 import { paper } from './support/paper';
-import { formOf, newCard, newExam, newMembership } from './support/requests';
+import {
+  encode,
+  formOf,
+  newCard,
+  newExam,
+  newMembership,
+} from './support/requests';
 import { newUser, type TestUser } from './support/users';
 
 // The function's handler runs in this process, on the emulators' Auth and Firestore, so that the
@@ -42,14 +48,10 @@ async function send(
   exam: ScoreRequest,
   changes: Partial<Backend> = {},
 ) {
-  const encoded = new Response(formOf(exam, AUDIO));
-  const headers = {
-    authorization: `Bearer ${user.token}`,
-    'content-type': encoded.headers.get('content-type')!,
-  };
-  const rawBody = Buffer.from(await encoded.arrayBuffer());
+  const { headers, rawBody } = await encode(formOf(exam, AUDIO));
+  const authorization = `Bearer ${user.token}`;
   return answer(
-    { method: 'POST', headers, rawBody },
+    { method: 'POST', headers: { ...headers, authorization }, rawBody },
     { ...BACKEND, ...changes },
   );
 }
@@ -167,16 +169,20 @@ test('one membership pays for thirty exams in a day, whoever sends them', async 
   assert.equal(await verdict(other, oneMore, at(NOW + DAY_MS)), '200');
 });
 
-test('a scorer or a store that fails spends nothing', async () => {
+test('a scorer or a store that fails spends nothing, and logs no audio', async t => {
   const user = await newUser();
   const exam = newExam(paper);
+  const log = t.mock.method(process.stderr, 'write', () => true);
   const fail = () =>
-    Promise.reject(new Error('A failure that the test asks for'));
+    Promise.reject(Object.assign(new Error('Broken'), { input: 'her voice' }));
   assert.equal(await verdict(user, exam, { score: fail }), '500');
   assert.equal(
     await verdict(user, exam, { verifier: { verify: fail } }),
     '500',
   );
+  const logged = log.mock.calls.map(call => call.arguments[0]).join();
+  assert.match(logged, /Broken/);
+  assert.doesNotMatch(logged, /her voice/);
   assert.deepEqual(await recordOf(user.uid), { cardsSpent: 0, results: 0 });
   assert.equal(await verdict(user, exam), '200');
 });

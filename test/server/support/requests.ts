@@ -33,3 +33,12 @@ export function formOf(request: unknown, recordings: Uint8Array[][]): FormData {
   });
   return form;
 }
+
+/** A form as the function receives it. */
+export async function encode(form: FormData) {
+  const encoded = new Response(form);
+  return {
+    headers: { 'content-type': encoded.headers.get('content-type')! },
+    rawBody: Buffer.from(await encoded.arrayBuffer()),
+  };
+}

@@ -1,0 +1,9 @@
+import path from 'node:path';
+import { createScoreExam } from 'functions/scoreExam';
+import { localVerifier } from './verifier';
+
+export const scoreExam = createScoreExam({
+  verifier: localVerifier,
+  // This file runs bundled, from lib/.
+  modelFolder: path.join(import.meta.dirname, '../../../functions/model'),
+});
