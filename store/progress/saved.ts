@@ -3,14 +3,12 @@ import { CATEGORIES } from 'core/bank/types';
 import { CONTRASTS } from 'core/pinyin/contrasts';
 import { CARD_PLACES, PASSAGE_PLACES } from 'core/plan/plan';
 import { REGIONS } from 'core/plan/regions';
-import { EASE, RESULTS, TOP_STAGE } from 'core/schedule/reviewState';
+import type { ReviewState } from 'core/schedule/reviewState';
 import type { SavedFields } from 'store/saving/fields';
+import { isReviewState } from './isReviewState';
 import type { ProgressState } from './state';
 
-const wholeNumber = (least: number, most = Infinity): v.GenericSchema<number> =>
-  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
-
-const Count = wholeNumber(0);
+const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
 const Amount = v.pipe(v.number(), v.minValue(0));
 const Day = v.pipe(v.string(), v.isoDate());
 const Ids = v.array(v.string());
@@ -54,20 +52,6 @@ const DayPlan = v.object({
   excusedBefore: Count,
 });
 
-const ReviewState = v.object({
-  itemId: v.string(),
-  stage: wholeNumber(0, TOP_STAGE),
-  ease: wholeNumber(EASE.least, EASE.most),
-  lapses: Count,
-  dueAt: v.number(),
-  lastResult: v.picklist(RESULTS),
-  seenOn: v.nullable(Day),
-  history: v.pipe(v.string(), v.regex(/^(?:[0-9a-z]{8})*$/)),
-  pinned: v.optional(v.boolean()),
-  missedIn: v.optional(Ids),
-  begunFree: v.optional(v.boolean()),
-});
-
 export const progressFields: SavedFields<ProgressState> = {
   plan: { row: v.nullable(Plan) },
   member: { row: v.boolean() },
@@ -76,5 +60,5 @@ export const progressFields: SavedFields<ProgressState> = {
   pace: { row: v.array(v.tuple([Amount, Amount])) },
   currentDay: { row: v.nullable(DayPlan) },
   days: { rowPerEntry: DayPlan },
-  reviews: { rowPerEntry: v.array(ReviewState) },
+  reviews: { rowPerEntry: v.array(v.custom<ReviewState>(isReviewState)) },
 };

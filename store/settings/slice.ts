@@ -59,4 +59,6 @@ const slice = createSlice({
 
 export const settingsReducer = slice.reducer;
 export const { preferencesChanged, reminderChanged } = slice.actions;
-export const selectSettings = slice.selectSlice;
+
+export const selectSettings = (state: { settings: Settings }): Settings =>
+  state.settings;
