@@ -1,22 +1,27 @@
 import { contrastBetween, type Contrast } from 'core/pinyin/contrasts';
 import { NEUTRAL_TONE } from 'core/pinyin/sounds';
-import { parseSyllable } from 'core/pinyin/syllable';
+import { parseSyllable, type Syllable } from 'core/pinyin/syllable';
+import type { StudyBank } from 'core/plan/learner';
+import { itemsForMistakes } from 'core/study/examMiss';
+import { filesOf, type Report } from './life';
 import { deductionFor } from './marking';
-import type { Mistake, Paper, PaperItem } from './types';
-
-export type ReadSection = Mistake['section'];
+import type { Take } from './roomTypes';
+import type { Mistake, PaperItem } from './types';
 
 /** What went wrong: a known contrast, or else the part of the syllable. */
 export type Cause =
   Contrast | 'initial' | 'final' | 'tone' | 'misread' | 'unclear' | 'skipped';
 
-/** A mistake in its place on the paper. */
+/** A mistake with all that is needed to show it, hear it and review it. */
 export interface Finding extends Mistake {
   cause: Cause;
-  /** The character, word or clause that it lies in. */
-  item: PaperItem;
-  /** Which of the item's syllables it is. */
-  offset: number;
+  /** The word or clause that it lies in. */
+  context: string | null;
+  /** What the model should say: the whole word, or else the syllable. */
+  modelReading: readonly Syllable[];
+  recording: { name: string; fromMs: number; toMs: number } | null;
+  /** The card that reviews it, if the bank has one. */
+  itemId: string | undefined;
 }
 
 export interface Loss {
@@ -25,8 +30,8 @@ export interface Loss {
   marks: number;
 }
 
-export const itemsOf = (paper: Paper, section: ReadSection): PaperItem[] =>
-  ({ 1: paper.characters, 2: paper.words, 3: paper.passage.clauses })[section];
+/** A syllable cut at its very edges is hard to recognise. */
+const LISTENING_MARGIN_MS = 200;
 
 export function causeOf({
   expected,
@@ -47,20 +52,61 @@ export function causeOf({
     : (part ?? 'unclear');
 }
 
-export function findingsOf(
-  paper: Paper,
-  mistakes: readonly Mistake[],
-): Finding[] {
-  const placesIn = (section: ReadSection): Pick<Finding, 'item' | 'offset'>[] =>
-    itemsOf(paper, section).flatMap(item =>
-      item.spoken.map((_, offset) => ({ item, offset })),
-    );
-  const places = { 1: placesIn(1), 2: placesIn(2), 3: placesIn(3) };
-  return mistakes.flatMap(mistake => {
-    const place = places[mistake.section][mistake.index];
-    return place ? { ...mistake, ...place, cause: causeOf(mistake) } : [];
-  });
+function recordingOf(
+  { section, span }: Mistake,
+  takes: readonly Take[],
+): Finding['recording'] {
+  const name = span && filesOf(takes, section)[span.file];
+  if (!name) return null;
+  return {
+    name,
+    fromMs: Math.max(0, span.startMs - LISTENING_MARGIN_MS),
+    toMs: span.endMs + LISTENING_MARGIN_MS,
+  };
 }
+
+const itemBySyllable = (items: readonly PaperItem[]): PaperItem[] =>
+  items.flatMap(item => item.spoken.map(() => item));
+
+export function findingsOf(
+  { paper, takes, result }: Report,
+  bank: StudyBank,
+): Finding[] {
+  const contexts = {
+    1: [],
+    2: itemBySyllable(paper.words),
+    3: itemBySyllable(paper.passage.clauses),
+  };
+  const placed = result.mistakes.map(mistake => {
+    const context = contexts[mistake.section][mistake.index];
+    return {
+      mistake,
+      context,
+      word: mistake.section === 2 ? context : undefined,
+    };
+  });
+  const cards = itemsForMistakes(
+    bank,
+    placed.map(({ mistake, word }) => ({ ...mistake, word: word?.text })),
+  );
+  return placed.map(({ mistake, context, word }, index) => ({
+    ...mistake,
+    cause: causeOf(mistake),
+    context: context?.text.trim() ?? null,
+    modelReading: word?.spoken ?? [mistake.expected],
+    recording: recordingOf(mistake, takes),
+    itemId: cards[index]?.id,
+  }));
+}
+
+/** The findings of one cause. With none chosen, all but the skipped ones: an unfinished section has hundreds, and they say nothing of her sounds. */
+export const listedFindings = (
+  findings: readonly Finding[],
+  chosen: Cause | null,
+): Finding[] =>
+  findings.filter(({ cause }) =>
+    chosen ? cause === chosen : cause !== 'skipped',
+  );
 
 /** The marks that each cause cost, the dearest first. */
 export const lossesOf = (findings: readonly Finding[]): Loss[] =>

@@ -3,13 +3,13 @@ import { MAX_FILES_PER_SECTION, SECTION_INDEXES, SECTIONS } from './sections';
 import type { SectionIndex } from './types';
 import type { Instant, Pause, Phase, Room, RoomEvent, Take } from './roomTypes';
 
-export const PREPARATION_MS = 10_000;
+const PREPARATION_MS = 10_000;
 
 /** Time to find her place again after a pause. */
-export const RESUMPTION_MS = 3_000;
+const RESUMPTION_MS = 3_000;
 
 /** How long a paused section keeps what it has recorded. */
-export const HOLD_MS = 300_000;
+const HOLD_MS = 300_000;
 
 /** A phone's recorder may leave no valid file of anything shorter. */
 const SHORTEST_TAKE_MS = 1_000;

@@ -1,5 +1,5 @@
 /** Levels run from 0 to 1 and come about ten times a second. */
-export const SPEECH_LEVEL = 0.3;
+const SPEECH_LEVEL = 0.3;
 
 const CLIPPING_LEVEL = 0.98;
 const SPEECH_READINGS_NEEDED = 15;

@@ -2,7 +2,7 @@ import { followMembership, refreshEntitlement } from 'store/entitlement/thunks';
 import type { AppThunk } from 'store/types';
 import { sendDue, sendNow } from './sending';
 import { reachChanged } from './serverSlice';
-import { tellRoom } from './room';
+import { recoverRoom, tellRoom } from './room';
 
 /** Finds out whether an exam sent now could be scored. A warning on show stays until the answer comes. */
 export const checkReach =
@@ -27,6 +27,7 @@ const catchUp = (): AppThunk => (dispatch, getState) => {
 export const startExams =
   (): AppThunk =>
   (dispatch, _getState, { network, scoring }) => {
+    dispatch(recoverRoom());
     void scoring?.signIn();
     dispatch(catchUp());
     network.onChange(online => {

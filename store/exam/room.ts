@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { advance } from 'core/exam/room';
+import { advance, afterRelaunch } from 'core/exam/room';
 import type { Instant, RoomEvent } from 'core/exam/roomTypes';
 import type { Clock } from 'services/clock';
 import type { AudioSource } from 'services/player';
@@ -18,6 +18,15 @@ export const instantOf = (clock: Clock): Instant => ({
   wall: clock.now(),
   monotonic: clock.monotonic(),
 });
+
+/** Pauses an exam that the last launch left in the room. */
+export const recoverRoom =
+  (): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    const room = selectRoom(getState());
+    if (room)
+      dispatch(withCleanUp(roomChanged(afterRelaunch(room, clock.now()))));
+  };
 
 /** The beep ends before the recorder starts, since playing would take the microphone from it on iOS. */
 const openTake =

@@ -7,8 +7,9 @@ import {
   type UnscoredExam,
 } from 'core/exam/life';
 import type { Room } from 'core/exam/roomTypes';
-import type { Paper } from 'core/exam/types';
+import { hasExamMiss } from 'core/study/examMiss';
 import type { WaitReason } from 'services/scoring';
+import { selectReviewState } from 'store/progress/selectors';
 import type { RootState } from 'store/types';
 import type { Reach } from './serverSlice';
 
@@ -28,6 +29,16 @@ export const selectScoreTrend = createSelector(
   (scores): Score[] => inOrderSat(Object.values(scores)),
 );
 
+/** Every exam handed in, newest first. */
+export const selectHistory = createSelector(
+  [selectScoreTrend, selectUnscored],
+  (scores, unscored): (Score | UnscoredExam)[] =>
+    inOrderSat([...scores, ...unscored]).reverse(),
+);
+
+export const selectIsHandedIn = ({ exam }: RootState, id: string): boolean =>
+  id in exam.unscored || id in exam.scores;
+
 export const selectUnscoredExam = (
   { exam }: RootState,
   id: string,
@@ -43,13 +54,6 @@ export const selectReport = (
   id: string,
 ): Report | undefined => exam.reports[id];
 
-/** The papers of the exams handed in, as far as they are kept, oldest first. */
-export const selectKeptPapers = (state: RootState): Paper[] =>
-  inOrderSat([...selectScoreTrend(state), ...selectUnscored(state)]).flatMap(
-    ({ id }) =>
-      (selectReport(state, id) ?? selectUnscoredExam(state, id))?.paper ?? [],
-  );
-
 export const selectHeldCardIds = createSelector(
   [selectSitting, selectUnscored],
   (sitting, unscored): string[] =>
@@ -63,6 +67,21 @@ export const selectIsBeingScored = (
   id: string,
 ): boolean => request?.kind === 'score' && request.examId === id;
 
-export const selectWaitReason = ({
-  server,
-}: RootState): WaitReason | undefined => server.backOff?.reason;
+/** How an unscored exam stands. */
+export function selectStatus(
+  state: RootState,
+  id: string,
+): 'scoring' | 'waiting' | 'failed' {
+  if (selectUnscoredExam(state, id)?.failure) return 'failed';
+  return selectIsBeingScored(state, id) ? 'scoring' : 'waiting';
+}
+
+/** With no try behind it, as in a build without a server, an exam waits as it would for sign-in. */
+export const selectWaitReason = ({ server }: RootState): WaitReason =>
+  server.backOff?.reason ?? 'sign-in';
+
+export const selectIsInReview = (
+  state: RootState,
+  examId: string,
+  itemId: string,
+): boolean => hasExamMiss(selectReviewState(state, itemId), examId);

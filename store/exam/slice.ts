@@ -5,7 +5,6 @@ import {
   type Exam,
   type Failure,
 } from 'core/exam/life';
-import { afterRelaunch } from 'core/exam/room';
 import type { Room } from 'core/exam/roomTypes';
 import type { ExamResult } from 'core/exam/types';
 import { progressReset } from 'store/progress/slice';
@@ -13,6 +12,7 @@ import { loaded } from 'store/saving/slice';
 import type { ExamState } from './state';
 
 const initialState: ExamState = {
+  paperSeed: null,
   begunCount: 0,
   sitting: null,
   room: null,
@@ -40,8 +40,11 @@ const slice = createSlice({
   reducers: {
     examBegun(
       state,
-      { payload: { exam, room } }: PayloadAction<{ exam: Exam; room: Room }>,
+      {
+        payload: { exam, room, seed },
+      }: PayloadAction<{ exam: Exam; room: Room; seed: number }>,
     ) {
+      state.paperSeed = seed;
       state.begunCount = exam.number;
       state.sitting = exam;
       state.room = room;
@@ -67,7 +70,7 @@ const slice = createSlice({
       const exam = state.unscored[id];
       if (!exam) return;
       exam.failure = failure;
-      if (failure === 'unpaid') exam.cardId = null;
+      if (failure === 'unpaid' || failure === 'resultGone') exam.cardId = null;
     },
     examRetried(
       state,
@@ -110,8 +113,7 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(loaded, (state, { payload }) => {
-        state.room &&= afterRelaunch(state.room, payload.atMs);
+      .addCase(loaded, state => {
         // One of the two rows may have been set aside as damaged.
         if (!state.sitting || !state.room) leaveRoom(state);
       })

@@ -12,6 +12,8 @@ import { scoreReplySchema, scoreRequestSchema } from 'core/exam/wire';
 import type { SavedFields } from 'store/saving/fields';
 
 export interface ExamState {
+  /** Each paper is drawn from it by the exam's number, so that neighbouring exams differ. */
+  paperSeed: number | null;
   begunCount: number;
   /** The exam being sat. Its room stands apart so that a step in it does not write the paper again. */
   sitting: Exam | null;
@@ -54,6 +56,7 @@ const exam = { ...heading, paper, cardId: v.nullable(v.string()) };
 const answers = { topic: v.picklist([0, 1]), takes: v.array(take) };
 
 export const examFields: SavedFields<ExamState> = {
+  paperSeed: { row: v.nullable(v.number()) },
   begunCount: { row: v.number() },
   sitting: { row: v.nullable(v.object(exam)) },
   room: { row: v.nullable(v.object({ ...answers, section, phase })) },

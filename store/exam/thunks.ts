@@ -1,15 +1,11 @@
 import { v4 as uuid } from 'uuid';
 import { enterRoom } from 'core/exam/room';
-import { composePaper, RECENT_PAPERS, traceOf } from 'core/paper/compose';
+import { makePaper } from 'core/paper/makePaper';
 import type { AppThunk } from 'store/types';
 import { admitExam } from './admission';
 import { withCleanUp } from './files';
 import { instantOf } from './room';
-import {
-  selectIsBeingScored,
-  selectKeptPapers,
-  selectSitting,
-} from './selectors';
+import { selectIsBeingScored, selectSitting } from './selectors';
 import { examBegun, examDiscarded } from './slice';
 
 const SEED_RANGE = 2 ** 31;
@@ -22,20 +18,16 @@ export const beginExam =
     const paidBy = dispatch(admitExam());
     if (!paidBy || selectSitting(state)) return false;
 
-    const recent = selectKeptPapers(state).slice(-RECENT_PAPERS).map(traceOf);
-    const paper = composePaper(
-      bank,
-      Math.floor(Math.random() * SEED_RANGE),
-      recent,
-    );
+    const seed = state.exam.paperSeed ?? Math.floor(Math.random() * SEED_RANGE);
+    const number = state.exam.begunCount + 1;
     const exam = {
       ...paidBy,
       id: uuid(),
-      number: state.exam.begunCount + 1,
+      number,
       startedAt: clock.now(),
-      paper,
+      paper: makePaper(bank, seed, number),
     };
-    dispatch(examBegun({ exam, room: enterRoom(instantOf(clock)) }));
+    dispatch(examBegun({ exam, seed, room: enterRoom(instantOf(clock)) }));
     return true;
   };
 
