@@ -2,6 +2,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { runCommand } from 'tools/shared/command';
 import { projectPath, typedPath } from 'tools/shared/paths';
+import { voiceFingerprint } from 'tools/voice/fingerprint';
 import { annotate, type AnnotatedPassage } from './annotate';
 import { PROOFREADING_FILE, removeImport } from './importer/folder';
 import { importContent } from './importer/importContent';
@@ -56,6 +57,7 @@ runCommand(async () => {
     passages,
     folder,
     recordingsFolder: values.recordings && typedPath(values.recordings),
+    voice: await voiceFingerprint(),
     report: console.error,
   });
   console.log(

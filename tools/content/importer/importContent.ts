@@ -10,7 +10,6 @@ import type {
 import type { AnnotatedPassage } from 'tools/content/annotate';
 import { phrasesOf } from 'tools/content/phrases';
 import { clipPath } from 'tools/voice/audioFolder';
-import { voiceFingerprint } from 'tools/voice/fingerprint';
 import { addRecording, addSyntheticReading } from './audio';
 import {
   importedClipName,
@@ -25,6 +24,8 @@ export interface ImportRequest {
   passages: readonly AnnotatedPassage[];
   folder: string;
   recordingsFolder?: string;
+  /** The synthetic voice's fingerprint: a new one renders every passage again. */
+  voice: string;
   /** Told of progress, and of anything that the publisher should look at. */
   report: (message: string) => void;
 }
@@ -94,12 +95,11 @@ function reportRenumbering(
 
 /** Gives each passage its human recording, else its last synthetic one if that still fits, else a new one. */
 async function addPassages(
-  { passages, folder, report }: ImportRequest,
+  { passages, folder, voice, report }: ImportRequest,
   addClip: AddClip,
   human: ReadonlyMap<string, PassageAudio>,
   last: readonly RecordedPassage[],
 ): Promise<RecordedPassage[]> {
-  const voice = await voiceFingerprint();
   const recorded: RecordedPassage[] = [];
   for (const { record } of passages) {
     report(

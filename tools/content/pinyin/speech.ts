@@ -1,5 +1,5 @@
 import { applyThirdToneSandhi, spokenSyllables } from 'core/pinyin/sandhi';
-import { NEUTRAL_TONE } from 'core/pinyin/sounds';
+import { NEUTRAL_TONE, type Tone } from 'core/pinyin/sounds';
 import { toneOf, withTone, type Syllable } from 'core/pinyin/syllable';
 import type { MarkedText } from 'tools/content/text/markup';
 import type { PlacedWord } from './clauses';
@@ -14,7 +14,7 @@ interface Sounded {
 }
 
 /** 一 and 不 have these tones in the dictionary, whatever they turn into. */
-const UNCHANGED: Record<string, Syllable> = { 一: 'yi1', 不: 'bu4' };
+const UNCHANGED: Record<string, Tone> = { 一: 1, 不: 4 };
 
 /** These end in a 一 that counts the next word, unlike 统一 or 之一. */
 const COUNTING_YI = /^[这那哪每另同某上下前后]?一$/;
@@ -31,11 +31,9 @@ function soundsOf(phrase: readonly PlacedWord[]): Sounded[] {
     )
     .map((sound, index) => {
       const read = syllables[index] ?? '';
-      const isLight = toneOf(read) === NEUTRAL_TONE;
-      return {
-        ...sound,
-        syllable: isLight ? read : (UNCHANGED[sound.character] ?? read),
-      };
+      const tone =
+        toneOf(read) === NEUTRAL_TONE ? undefined : UNCHANGED[sound.character];
+      return { ...sound, syllable: tone ? withTone(read, tone) : read };
     });
 }
 
@@ -52,6 +50,8 @@ function yiBuTone(
     next.word !== sound.word &&
     !COUNTING_YI.test(sound.word.text)
   )
+    return sound.syllable;
+  if (previous?.character === '月' && next.character === '日')
     return sound.syllable;
   const repeatsVerb =
     previous?.character === next.character && !/^[mqn]/.test(previous.word.tag);
@@ -98,7 +98,9 @@ export function pronounce(
       sound.character in UNCHANGED
         ? corrections.get(sound.position)
         : undefined;
-    return written ?? yiBuTone(sound, index, sounds);
+    return written
+      ? withTone(sound.syllable, toneOf(written))
+      : yiBuTone(sound, index, sounds);
   });
   return { syllables: sounds.map(({ syllable }) => syllable), spoken };
 }

@@ -13,7 +13,7 @@ const LONGEST_QUANTITY = 10;
 
 /** Before these, 2 is 两. */
 const MEASURE =
-  /^(?:[个只条件位名次遍种张本块岁天点倍米斤吨里人家座棵辆层周千万亿]|年(?!级)|小时|分钟|公[里斤])/;
+  /^(?:[个只条件位名次遍种张本块岁天点倍米斤吨里人家座棵辆层周把片头匹支根粒颗朵句首篇封份双对间台架艘场顿口杯碗瓶段道步幅户群排项届亩尺寸克秒元千万亿]|年(?!级)|小时|分钟|公[里斤])/;
 
 const digitByDigit = (digits: string): string =>
   digits.replace(/\d/g, digit => DIGITS.charAt(Number(digit)));

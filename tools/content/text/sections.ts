@@ -8,6 +8,7 @@ export interface Section extends Omit<Heading, 'kind'> {
   credit: string;
 }
 
+const SHORT_TITLE = 12;
 const LONGEST_TITLE = 24;
 /** More Chinese than this above the first heading is a passage that lost its own. */
 const LONGEST_PREFACE = 150;
@@ -15,15 +16,20 @@ const NO_HEADING = 'none';
 const HEADING_ADVICE =
   'Start each passage with a line such as "## 标题" or "作品1号 标题".';
 
-const looksLikeTitle = (text: string): boolean =>
-  text.length <= LONGEST_TITLE &&
+/** A long title differs from a wrapped first line in that the line after it is much longer. */
+const looksLikeTitle = (text: string, next: Line | undefined): boolean =>
   countHanzi(text) > 0 &&
-  !/[。；]|[，、：！？]$/.test(text);
+  !/[。；]|[，、：！？]$/.test(text) &&
+  (text.length <= SHORT_TITLE ||
+    (text.length <= LONGEST_TITLE &&
+      next?.kind === 'text' &&
+      next.text.length > text.length * 1.5));
 
 /** In a file that marks no heading, a title is a short line that opens it or follows a passage's end. */
 function withBareHeadings(lines: readonly Line[]): Line[] {
   return lines.map((line, index) => {
-    if (line.kind !== 'text' || !looksLikeTitle(line.text)) return line;
+    if (line.kind !== 'text' || !looksLikeTitle(line.text, lines[index + 1]))
+      return line;
     const heading = headingOf(line.text, 'bare');
     const standsOut = heading.title !== line.text;
     return standsOut || lines[index - 1]?.kind !== 'text'
@@ -39,7 +45,11 @@ const completes = (section: Section, heading: Heading): boolean =>
     ? section.number === undefined && !heading.title && section.style !== '#'
     : section.number !== undefined && heading.number === undefined);
 
-function addText(section: Section, line: TextLine): void {
+function addText(
+  section: Section,
+  line: TextLine,
+  next: Line | undefined,
+): void {
   const creditIsWrapped =
     section.credit.lastIndexOf('《') > section.credit.lastIndexOf('》');
   const awaitsTitle =
@@ -51,7 +61,7 @@ function addText(section: Section, line: TextLine): void {
     throw new Error(
       `Line ${line.lineNumber}: text follows the source line of a passage. Delete it, or give it a heading.`,
     );
-  else if (awaitsTitle && looksLikeTitle(line.text))
+  else if (awaitsTitle && looksLikeTitle(line.text, next))
     section.title = headingOf(line.text, 'bare').title;
   else section.lines.push(line);
 }
@@ -60,7 +70,9 @@ function addText(section: Section, line: TextLine): void {
 function isFrontMatter(section: Section, next: Section | undefined): boolean {
   if (section.number !== undefined || section.credit || !next) return false;
   const length = countHanzi(section.lines.map(({ text }) => text).join(''));
-  return section.style !== next.style && length <= LONGEST_PREFACE;
+  const standsApart = section.style !== next.style || next.number !== undefined;
+  const mayHaveText = section.style === NO_HEADING || section.style === '#';
+  return standsApart && length <= (mayHaveText ? LONGEST_PREFACE : 0);
 }
 
 /** Cuts a file's lines into one section for each passage. */
@@ -75,8 +87,9 @@ export function readSections(lines: readonly Line[]): Section[] {
     credit: '',
   };
   const sections = [section];
-  for (const line of marksHeadings ? lines : withBareHeadings(lines)) {
-    if (line.kind === 'text') addText(section, line);
+  const marked = marksHeadings ? lines : withBareHeadings(lines);
+  for (const [index, line] of marked.entries()) {
+    if (line.kind === 'text') addText(section, line, marked[index + 1]);
     if (line.kind === 'credit') section.credit = line.text;
     if (line.kind !== 'heading') continue;
     if (completes(section, line)) {
