@@ -32,12 +32,12 @@ export function CategoryTile({
   const { t } = useTranslation();
   const colors = useColors();
   const { sample, tint } = CATEGORY_LOOKS[category];
-  const name = t(`category.${category}`);
+
   return (
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
-      aria-label={`${name}, ${detail}`}
+
       onPress={onPress}
       style={[
         styles.tile,
@@ -47,7 +47,12 @@ export function CategoryTile({
         },
       ]}
     >
-      <Row justify="space-between" align="flex-start" style={styles.top}>
+      <Row
+        aria-hidden
+        justify="space-between"
+        align="flex-start"
+        style={styles.top}
+      >
         <CopybookSquare size={36} tint={tint}>
           <StudyText size={21} color={inkOf(tint)} allowFontScaling={false}>
             {sample}
@@ -61,7 +66,7 @@ export function CategoryTile({
           />
         )}
       </Row>
-      <Text variant="label">{name}</Text>
+      <Text variant="label">{t(`category.${category}`)}</Text>
       <Text variant="note" color="muted">
         {detail}
       </Text>

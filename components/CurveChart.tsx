@@ -72,7 +72,7 @@ export function CurveChart({
             fill={colors[inkOf(RESULT_TINTS[rating.result])]}
           />
         ))}
-        <Circle {...line} {...at(returns)} r={6} fill={colors.card} />
+        <Circle {...line} {...at(returns)} r={7} />
       </>
     );
   };
@@ -101,7 +101,7 @@ export function CurveChart({
         }))}
       />
       <Text variant="note" color="muted">
-        {t('curve.key', { recall: percent(RECALL_AT_RETURN) })}
+        {t('curve.key')}
       </Text>
     </>
   );

@@ -21,7 +21,7 @@ interface Square {
   pinyin: string;
 }
 
-const LARGEST_SQUARE = 132;
+const LARGEST_SQUARE = 152;
 const GLYPH_SHARE = 0.7;
 
 function squaresOf({ category, text, spoken }: Props['item']): Square[] {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from 'constants/theme/metrics';
 import type { Passage } from 'core/bank/types';
 import { layOutPassage, type Sentence } from 'core/passage/layout';
+import { printedSyllables } from 'core/pinyin/printed';
 import { List } from './List';
 import { MemoryCard } from './MemoryCard';
 import { PassageSentence } from './PassageSentence';
@@ -28,6 +29,10 @@ export const PassageText = memo(function PassageText({
 }: Props): ReactElement {
   const { t } = useTranslation('library');
   const sentences = useMemo(() => layOutPassage(passage).flat(), [passage]);
+  const syllables = useMemo(
+    () => printedSyllables(passage.syllables, passage.spoken),
+    [passage],
+  );
   const list = useRef<FlashListRef<Sentence>>(null);
 
   useEffect(() => {
@@ -46,7 +51,7 @@ export const PassageText = memo(function PassageText({
       renderItem={({ item }) => (
         <PassageSentence
           sentence={item}
-          spoken={pinyin ? passage.spoken : null}
+          syllables={pinyin ? syllables : null}
           lit={item.index === litSentence}
           onPress={onSentence}
         />

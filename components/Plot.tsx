@@ -25,7 +25,7 @@ interface Props {
 }
 
 const HEIGHT = 132;
-const AXIS_WIDTH = 38;
+const AXIS_WIDTH = 44;
 /** Room for a marker that sits on the edge. */
 const INSET = 8;
 

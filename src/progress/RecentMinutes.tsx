@@ -21,8 +21,8 @@ export function RecentMinutes(): ReactElement {
   const format = useFormat();
   const days = useRule(lastFortnight);
   const streakDays = useRule(streak);
-  const totalOf = (key: 'doneSec' | 'ratingCount'): number =>
-    days.reduce((sum, day) => sum + day[key], 0);
+  const totalOf = (count: (day: DayActivity) => number): number =>
+    days.reduce((sum, day) => sum + count(day), 0);
   return (
     <Card title={t('recent.title')}>
       <DayBars
@@ -42,12 +42,12 @@ export function RecentMinutes(): ReactElement {
         <StatTile
           tint="blue"
           label={t('recent.minutes')}
-          value={shownMinutes(totalOf('doneSec'))}
+          value={totalOf(day => shownMinutes(day.doneSec))}
         />
         <StatTile
           tint="green"
           label={t('recent.cards')}
-          value={totalOf('ratingCount')}
+          value={totalOf(day => day.ratingCount)}
         />
       </Row>
     </Card>

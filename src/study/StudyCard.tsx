@@ -1,20 +1,23 @@
 import Eye from 'lucide-react-native/icons/eye';
+import Speech from 'lucide-react-native/icons/speech';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from 'components/Button';
 import { Card } from 'components/Card';
+import { Icon } from 'components/Icon';
 import { ItemFace } from 'components/ItemFace';
 import { ItemGuide } from 'components/ItemGuide';
 import { ListenAndRecord } from 'components/ListenAndRecord';
 import { MemoryCard } from 'components/MemoryCard';
 import { PassageReader } from 'components/PassageReader';
 import { Screen } from 'components/Screen';
-import { Row } from 'components/Stack';
+import { Row, Stack } from 'components/Stack';
 import { Tag } from 'components/Tag';
 import { Text } from 'components/Text';
 import type { Tint } from 'constants/theme/palette';
 import type { Item } from 'core/bank/types';
 import type { Card as QueuedCard } from 'core/study/card';
+import { layout } from 'styles/layout';
 import { RatingButtons } from './RatingButtons';
 
 interface Props {
@@ -61,9 +64,15 @@ export function StudyCard({ item, kind }: Props): ReactElement {
           <MemoryCard itemId={item.id} />
         </>
       ) : (
-        <Text variant="detail" color="muted" center>
-          {t('prompt')}
-        </Text>
+        <Stack gap="xs" style={[layout.grow, layout.center]}>
+          <Icon icon={Speech} color="muted" size={28} />
+          <Text variant="strong" color="muted" center>
+            {t('prompt')}
+          </Text>
+          <Text variant="note" color="muted" center>
+            {t('promptBody')}
+          </Text>
+        </Stack>
       )}
     </Screen>
   );

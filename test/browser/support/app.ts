@@ -54,7 +54,7 @@ export class Phone {
 
   async keepOnly(categories: string[]) {
     for (const tile of await this.page.getByRole('checkbox').all()) {
-      const name = (await tile.getAttribute('aria-label'))!.split(',')[0];
+      const name = (await tile.innerText()).split('\n')[1];
       await tile.setChecked(categories.includes(name));
     }
   }
