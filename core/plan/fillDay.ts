@@ -1,6 +1,6 @@
 import type { Item } from 'core/bank/types';
 import { studyDayEndMs } from 'core/calendar/studyDay';
-import { CAP_SEC, NEW_CARD_SEC, newQuota, newSec, reviewSec } from './costs';
+import { CAP_SEC, newQuota, newSec, reviewSec } from './costs';
 import { introducedIn, usedSec, type DayPlan } from './dayPlan';
 import type { Context } from './learner';
 import { nextNewItems } from './newOrder';
@@ -61,10 +61,7 @@ export function fillDay(
   );
   const reviewsWaiting = reviews.length - reviewIds.length;
 
-  // However large the quota, nothing further down the list than this can fit.
-  const reach = CAP_SEC / NEW_CARD_SEC + survey.passage.unseen.length;
-  const quota =
-    reviewsWaiting > 0 ? 0 : Math.min(reach, quotaFor(survey, plan, day));
+  const quota = reviewsWaiting > 0 ? 0 : quotaFor(survey, plan, day);
   const newIds = take(
     nextNewItems(survey, plan, learner.contrasts, quota),
     newSec,

@@ -1,8 +1,10 @@
 import type { Category, Item } from 'core/bank/types';
+import { CAP_SEC, NEW_CARD_SEC } from './costs';
+import { pickItems } from './picks';
 import type { Scope } from './plan';
-import { unintroducedCount, type Shelf, type Survey } from './survey';
+import { unintroducedCount, type Survey } from './survey';
 import type { Tallies } from './tallies';
-import { groupByWeakness, withRegion } from './weakness';
+import { withRegion } from './weakness';
 
 /** The head of a list, and the length of the whole. A day needs only the head of a list of thousands. */
 interface Line {
@@ -28,46 +30,25 @@ function merge(lines: readonly Line[], limit: number): Line {
   return { head, length: lines.reduce((sum, line) => sum + line.length, 0) };
 }
 
-/** Among equally weak characters, every toned syllable comes once before any comes again. */
-function charactersByWeakness(
-  { studied, unseen }: Shelf,
-  tallies: Tallies,
-): Item[] {
-  const covered = new Set(studied.map(({ item }) => item.syllables[0]));
-  return groupByWeakness(unseen, tallies).flatMap(group => {
-    const firsts: Item[] = [];
-    const repeats: Item[] = [];
-    group.forEach(item => {
-      (covered.has(item.syllables[0]) ? repeats : firsts).push(item);
-      covered.add(item.syllables[0]);
-    });
-    return firsts.concat(repeats);
-  });
-}
-
-function ranked(category: Category, shelf: Shelf, tallies: Tallies): Item[] {
-  if (category === 'mono') return charactersByWeakness(shelf, tallies);
-  return category === 'multi'
-    ? groupByWeakness(shelf.unseen, tallies).flat()
-    : shelf.unseen;
-}
-
 /** The first items that the plan has still to introduce: a mix of its categories, weak sounds first. */
 export function nextNewItems(
   survey: Survey,
   scope: Scope,
   known: Tallies,
-  limit: number,
+  wanted: number,
 ): Item[] {
+  // However many are wanted, nothing further down the list than this can fit in a day.
+  const limit = Math.min(
+    wanted,
+    CAP_SEC / NEW_CARD_SEC + survey.passage.unseenCount,
+  );
   const tallies = withRegion(known, scope.region);
   const line = (category: Category): Line => {
     const length = unintroducedCount(survey, category, scope);
-    const wanted = Math.min(length, limit);
+    const count = Math.min(length, limit);
     return {
       head:
-        wanted > 0
-          ? ranked(category, survey[category], tallies).slice(0, wanted)
-          : [],
+        count > 0 ? pickItems(category, survey[category], tallies, count) : [],
       length,
     };
   };

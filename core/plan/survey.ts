@@ -12,8 +12,9 @@ export interface Studied {
 /** The items of one category that are open to the learner. */
 export interface Shelf {
   studied: Studied[];
-  /** In listed order. */
-  unseen: Item[];
+  unseenCount: number;
+  /** In listed order. It takes a pass over the category, which most callers do without. */
+  listUnseen: () => Item[];
 }
 
 export type Survey = Record<Category, Shelf>;
@@ -25,25 +26,33 @@ export const byCategory = <Value>(
     CATEGORIES.map(category => [category, valueOf(category)]),
   ) as Record<Category, Value>;
 
+function shelfOf(open: readonly Item[], studied: Studied[]): Shelf {
+  return {
+    studied,
+    unseenCount: open.length - studied.length,
+    listUnseen: () => {
+      const introduced = new Set(studied.map(({ item }) => item.id));
+      return open.filter(item => !introduced.has(item.id));
+    },
+  };
+}
+
 /** Sorts the bank into studied and unseen, leaving out locked passages. Planning's one pass over the states. */
 export function surveyBank({ learner, bank }: Context): Survey {
+  const { reviews, member } = learner;
   const studied = byCategory((): Studied[] => []);
-  const introduced = new Set<string>();
-  learner.reviews.forEach(state => {
+  reviews.forEach(state => {
     const item = bank.get(state.itemId);
-    if (!item) return;
-    introduced.add(item.id);
-    if (!isLocked(item, state, learner.member))
+    if (item && !isLocked(item, state, member))
       studied[item.category].push({ item, state });
   });
-  return byCategory(category => {
-    const items: readonly Item[] = bank.items[category];
-    const unseen = items.filter(
-      item =>
-        !introduced.has(item.id) && !isLocked(item, undefined, learner.member),
-    );
-    return { studied: studied[category], unseen };
-  });
+  const open = {
+    ...bank.items,
+    passage: bank.items.passage.filter(
+      item => !isLocked(item, reviews.get(item.id), member),
+    ),
+  };
+  return byCategory(category => shelfOf(open[category], studied[category]));
 }
 
 /** How many more of a category's items fit in its places. */
@@ -52,12 +61,12 @@ export function openPlaces(
   category: Category,
   places: Places,
 ): number {
-  const { studied, unseen } = survey[category];
+  const { studied, unseenCount } = survey[category];
   const limits: Partial<Record<Category, number | 'all'>> = places;
   const limit = limits[category] ?? 'all';
   return limit === 'all'
-    ? unseen.length
-    : Math.min(unseen.length, Math.max(0, limit - studied.length));
+    ? unseenCount
+    : Math.min(unseenCount, Math.max(0, limit - studied.length));
 }
 
 /** How many of a category's items the plan has still to introduce. */
@@ -81,12 +90,14 @@ export const underReview = (
   survey: Survey,
   categories: readonly Category[],
 ): Studied[] =>
-  CATEGORIES.flatMap(category => {
+  CATEGORIES.reduce<Studied[]>((all, category) => {
     const { studied } = survey[category];
-    return categories.includes(category)
-      ? studied
-      : studied.filter(({ state }) => state.pinned);
-  });
+    return all.concat(
+      categories.includes(category)
+        ? studied
+        : studied.filter(({ state }) => state.pinned),
+    );
+  }, []);
 
 /** Oldest due first, then by category, then in listed order. */
 export const byDueDate = (first: Studied, second: Studied): number =>

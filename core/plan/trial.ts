@@ -2,12 +2,16 @@ import { NEW_MEMORY } from 'core/schedule/step';
 import { NEW_CARD_SEC, newQuota, REVIEW_CARD_SEC } from './costs';
 import { bookFollowUps, followUpDays } from './reviewLoad';
 
-/** A plan as counts and seconds, which is all that a trial needs. */
-export interface Workload {
-  /** Unintroduced items other than passages. */
+/** The items that a plan has still to introduce. */
+export interface Stock {
+  /** All but passages. */
   cards: number;
-  /** The estimate of each unintroduced passage, in order. */
-  passageSecs: readonly number[];
+  /** The estimate of each passage, in order. */
+  passageSecs: number[];
+}
+
+/** A plan as counts and seconds, which is all that a trial needs. */
+export interface Workload extends Stock {
   /** Seconds of review already owed on each day from today. */
   reviewLoad: readonly number[];
   introducedToday: number;
@@ -19,11 +23,6 @@ export interface TrialDay {
   newCount: number;
   newSec: number;
   reviewSec: number;
-}
-
-interface Stock {
-  cards: number;
-  passageSecs: number[];
 }
 
 interface Intake {

@@ -38,31 +38,59 @@ export const withExamFindings = (
   ),
 });
 
-/** What one look at an item says of its contrasts. Only characters and words give evidence. */
+/** A contrast's claim on blame and on new items. Being steep, it keeps a weak one's innocent neighbours clear. */
+export const weightOf = (weakness: number): number => weakness ** 3;
+
+/**
+ * What one look at an item says of its contrasts. A success counts for each of them. A miss is shared out among
+ * them by how weak each is known to be. A passage carries nearly every contrast, so it says nothing.
+ */
 export function evidenceFrom(
-  item: Item,
+  { category, contrasts }: Item,
   missed: boolean,
-  _known: Tallies,
+  known: Tallies,
 ): Tallies {
-  if (item.category !== 'mono' && item.category !== 'multi') return {};
-  return tallyEach(item.contrasts, () => ({ seen: 1, missed: missed ? 1 : 0 }));
+  if (category === 'passage') return {};
+  if (!missed) return tallyEach(contrasts, () => ({ seen: 1, missed: 0 }));
+  const blame = (contrast: Contrast): number =>
+    weightOf(weaknessOf(known[contrast]));
+  const total = contrasts.reduce((sum, contrast) => sum + blame(contrast), 0);
+  return tallyEach(contrasts, contrast => {
+    const share = blame(contrast) / total;
+    return { seen: share, missed: share };
+  });
+}
+
+export interface WeaknessGroup {
+  /** That of each item's weakest contrast, or 0 for items with none. */
+  weakness: number;
+  items: Item[];
 }
 
 /** Groups of equally weak items, the weakest group first and each in the order given. */
 export function groupByWeakness(
   items: readonly Item[],
   tallies: Tallies,
-): Item[][] {
-  const groups = new Map<number, Item[]>();
-  const highest = (score: number, contrast: Contrast): number =>
-    Math.max(score, weaknessOf(tallies[contrast]));
-  items.forEach(item => {
-    const score = item.contrasts.reduce(highest, 0);
-    const group = groups.get(score);
-    if (group) group.push(item);
-    else groups.set(score, [item]);
-  });
-  return Array.from(groups)
-    .sort((first, second) => second[0] - first[0])
-    .map(entry => entry[1]);
+): WeaknessGroup[] {
+  const byWeakness = new Map<number, WeaknessGroup>();
+  // The bank's items share a few hundred lists of contrasts, so each list is scored once.
+  const byContrasts = new Map<readonly Contrast[], WeaknessGroup>();
+  const groupFor = (contrasts: readonly Contrast[]): WeaknessGroup => {
+    const weakness = contrasts.reduce(
+      (highest, contrast) => Math.max(highest, weaknessOf(tallies[contrast])),
+      0,
+    );
+    const group = byWeakness.get(weakness) ?? { weakness, items: [] };
+    byWeakness.set(weakness, group);
+    byContrasts.set(contrasts, group);
+    return group;
+  };
+  items.forEach(item =>
+    (byContrasts.get(item.contrasts) ?? groupFor(item.contrasts)).items.push(
+      item,
+    ),
+  );
+  return Array.from(byWeakness.values()).sort(
+    (first, second) => second.weakness - first.weakness,
+  );
 }

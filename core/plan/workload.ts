@@ -19,7 +19,7 @@ import {
   unintroducedTotal,
   type Survey,
 } from './survey';
-import type { Workload } from './trial';
+import type { Stock, Workload } from './trial';
 
 /** The seconds of review on each day from today that the studied items of these categories will need. */
 export function owedReviews(
@@ -46,16 +46,22 @@ export function owedReviews(
   );
 }
 
+export function stockOf(survey: Survey, scope: Scope): Stock {
+  const passages = unintroducedCount(survey, 'passage', scope);
+  return {
+    cards: unintroducedTotal(survey, scope) - passages,
+    passageSecs: survey.passage.listUnseen().slice(0, passages).map(newSec),
+  };
+}
+
 export function workloadOf(
   survey: Survey,
   scope: Scope,
   today: DayPlan,
   owed: readonly number[],
 ): Workload {
-  const passages = unintroducedCount(survey, 'passage', scope);
   return {
-    cards: unintroducedTotal(survey, scope) - passages,
-    passageSecs: survey.passage.unseen.slice(0, passages).map(newSec),
+    ...stockOf(survey, scope),
     reviewLoad: owed,
     introducedToday: introducedIn(today, scope.categories),
     usedToday: usedSec(today) / CAP_SEC,

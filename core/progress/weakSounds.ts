@@ -3,9 +3,8 @@ import { CONTRASTS, type Contrast } from 'core/pinyin/contrasts';
 import { todayOf, type Context } from 'core/plan/learner';
 import { addTallies, type Tallies } from 'core/plan/tallies';
 
-/** One slip is no pattern, and a home region is only a guess. */
-const LEAST_MISSES = 2.5;
-const LEAST_MISS_RATE = 0.25;
+/** A contrast is weak once its misses pass what slips explain: two, and one look in eight. */
+const SLIPS = { atFirst: 2, perLook: 1 / 8 };
 
 /** A week with fewer looks at a contrast than this says nothing about it. */
 const LEAST_SEEN_IN_WEEK = 3;
@@ -20,7 +19,7 @@ export interface WeakSound {
 export const weakSounds = (tallies: Tallies): WeakSound[] =>
   CONTRASTS.flatMap(contrast => {
     const { seen, missed } = tallies[contrast] ?? { seen: 0, missed: 0 };
-    return missed >= LEAST_MISSES && missed / seen >= LEAST_MISS_RATE
+    return missed >= SLIPS.atFirst + SLIPS.perLook * seen
       ? { contrast, missRate: missed / seen }
       : [];
   }).sort((first, second) => second.missRate - first.missRate);

@@ -3,7 +3,7 @@ import type { Shortfall } from 'core/plan/dayPlan';
 import { todayOf, type Context } from 'core/plan/learner';
 import { daysRemaining } from 'core/plan/plan';
 import { fitsUnderCap, type Card } from './card';
-import { extraQueue, pendingReturns, plannedQueue } from './queues';
+import { hasExtraCards, pendingReturns, plannedQueue } from './queues';
 
 export interface Count {
   planned: number;
@@ -69,7 +69,7 @@ export function extraOnOffer(context: Context): 'extra' | 'finalSweep' | null {
   const hasCards =
     pendingReturns(context, day).some(({ card }) =>
       fitsUnderCap(card, day.doneSec),
-    ) || extraQueue(context, day).length > 0;
+    ) || hasExtraCards(context, day);
   if (!hasCards) return null;
   return today.daysRemaining > 0 && today.daysRemaining <= FINAL_SWEEP_DAYS
     ? 'finalSweep'

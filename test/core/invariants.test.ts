@@ -9,6 +9,7 @@ import { REGIONS } from 'core/plan/regions';
 import { extendPlan, openDay, savePlan, setMembership } from 'core/plan/steps';
 import { RATINGS, type ReviewState } from 'core/schedule/reviewState';
 import { addExamMiss } from 'core/study/examMiss';
+import { hasExtraCards } from 'core/study/queues';
 import { rateCard, reviewNow, startSession } from 'core/study/session';
 import type { Device } from 'tools/simulate/device';
 import { bankOf, countedItems } from './support/countedBank';
@@ -115,6 +116,8 @@ const sitting = event(
   }),
   (device, { kind, cards, answers }) => {
     let session = startSession(device, kind);
+    if (kind === 'extra')
+      expect(hasExtraCards(device, dayPlan(device))).toBe(session.size > 0);
     for (
       let count = 0;
       count < cards && session.step.action !== 'end';

@@ -142,7 +142,7 @@ export function weakOrderCase(given: unknown) {
   items.sort((first, second) => first.order - second.order);
   return {
     ids: groupByWeakness(items, input.contrasts)
-      .flat()
+      .flatMap(group => group.items)
       .map(({ id }) => id),
   };
 }
