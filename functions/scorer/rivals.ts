@@ -1,0 +1,113 @@
+import { CONTRASTS, twinOf, type Contrast } from 'core/pinyin/contrasts';
+import { SPELLINGS } from 'core/pinyin/inventory';
+import { FULL_TONES, NEUTRAL_TONE } from 'core/pinyin/sounds';
+import {
+  parseSyllable,
+  spellSyllable,
+  toneOf,
+  withTone,
+  type Syllable,
+} from 'core/pinyin/syllable';
+import type { Likelihood } from './model';
+import { best } from './numbers';
+import type { Place } from './script';
+
+/** How a rival differs. `accent` is a known regional slip; `other` is any other initial or final. */
+export type RivalKind = 'tone' | 'neutral' | 'erhua' | 'accent' | 'other';
+
+export interface Thresholds {
+  /** The gain from which a rival is heard, in sections 1 and 2 and in section 3. */
+  lists: Record<RivalKind, number>;
+  passage: Record<RivalKind, number>;
+  /** The further gain that makes a flaw an error. */
+  clearWin: number;
+}
+
+/** A syllable that may have been said in place of the right one. */
+export interface Rival {
+  syllable: Syllable;
+  kind: RivalKind;
+  contrast?: Contrast;
+  /** The log of how much better it fits than the right reading. */
+  gain: number;
+}
+
+type Candidate = Omit<Rival, 'gain'>;
+
+/** Every initial and final that go together. */
+export const BASES = SPELLINGS.map(spelling => parseSyllable(`${spelling}1`));
+
+function twins(meant: Syllable): Candidate[] {
+  return CONTRASTS.flatMap(contrast => {
+    const syllable = twinOf(meant, contrast);
+    if (!syllable) return [];
+    if (contrast === 'erhua') return { syllable, contrast, kind: 'erhua' };
+    return {
+      syllable,
+      contrast,
+      kind: toneOf(syllable) === toneOf(meant) ? 'accent' : 'tone',
+    };
+  });
+}
+
+/** Said lightly, a full tone is too near the neutral one for that to count against it. */
+function otherTones(
+  meant: Syllable,
+  fit: (syllable: Syllable) => number,
+): Candidate[] {
+  const others = FULL_TONES.map(tone => withTone(meant, tone));
+  if (toneOf(meant) !== NEUTRAL_TONE)
+    return others.map(syllable => ({ syllable, kind: 'tone' }));
+  return [
+    {
+      syllable: best(others, fit) ?? meant,
+      kind: 'neutral',
+      contrast: 'neutral',
+    },
+  ];
+}
+
+function likeliestStranger(meant: Syllable, likelihood: Likelihood): Candidate {
+  const { tone, erhua, final } = parseSyllable(meant);
+  const base = best(
+    erhua ? BASES.filter(other => other.final === final) : BASES,
+    likelihood,
+  );
+  return {
+    syllable: (base && spellSyllable({ ...base, tone, erhua })) ?? meant,
+    kind: 'other',
+  };
+}
+
+/** Erhua wears finals down until many sound alike, so there only the rest is judged. */
+function differsOnlyUnderErhua(meant: Syllable, rival: Syllable): boolean {
+  const [first, second] = [parseSyllable(meant), parseSyllable(rival)];
+  return (
+    second.erhua &&
+    first.initial === second.initial &&
+    first.final !== second.final
+  );
+}
+
+/** Picks the accepted reading that fits best, and weighs against it whatever else may have been said. */
+export function weighRivals(
+  { accepted, expected }: Place,
+  likelihood: Likelihood,
+): { meant: Syllable; rivals: Rival[] } {
+  const fit = (syllable: Syllable): number =>
+    likelihood(parseSyllable(syllable));
+  const meant = best(accepted, fit) ?? expected;
+  const rivals = [
+    ...twins(meant),
+    ...otherTones(meant, fit),
+    likeliestStranger(meant, likelihood),
+  ]
+    .filter(
+      ({ syllable }, index, all) =>
+        all.findIndex(other => other.syllable === syllable) === index &&
+        !accepted.includes(syllable) &&
+        !differsOnlyUnderErhua(meant, syllable),
+    )
+    .map(rival => ({ ...rival, gain: fit(rival.syllable) - fit(meant) }));
+  return { meant, rivals };
+}
