@@ -7,12 +7,21 @@ import type { ImportedContent } from 'core/passage/types';
 import { EXAMPLE_WORDS, loadChart } from './charts';
 import { clipName } from './clips';
 import { withLookups } from './lookups';
-import { readCharacterRow, readWordRow } from './rows';
+import {
+  readCharacterRow,
+  readWordRow,
+  type CharacterRow,
+  type WordRow,
+} from './rows';
 import type { Bank } from './types';
+
+// TypeScript infers no tuples from JSON.
+const CHARACTER_ROWS = characterRows as unknown as CharacterRow[];
+const WORD_ROWS = wordRows as unknown as WordRow[];
 
 /** The bundled bank, with whatever passages and recordings its publisher has imported. */
 export function loadBank(imported?: ImportedContent): Bank {
-  const multi = wordRows.map(readWordRow);
+  const multi = WORD_ROWS.map(readWordRow);
   const examples = new Map(
     multi
       .filter(word => EXAMPLE_WORDS.has(word.text))
@@ -23,7 +32,7 @@ export function loadBank(imported?: ImportedContent): Bank {
       initial: loadChart('initial', examples),
       final: loadChart('final', examples),
       tone: loadChart('tone', examples),
-      mono: characterRows.map(readCharacterRow),
+      mono: CHARACTER_ROWS.map(readCharacterRow),
       multi,
       passage: loadPassages(imported),
     }),

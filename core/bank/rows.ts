@@ -2,8 +2,21 @@ import { CONTRASTS, type Contrast } from 'core/pinyin/contrasts';
 import type { Syllable } from 'core/pinyin/syllable';
 import type { Character, Word } from './types';
 
-/** A row is one string of fields. Those at its end are left off when empty. */
-export const FIELD_SEPARATOR = '|';
+export type CharacterRow = readonly [
+  text: string,
+  reading: Syllable,
+  contrasts: string,
+  hint?: string,
+  otherReadings?: readonly Syllable[],
+];
+
+export type WordRow = readonly [
+  text: string,
+  syllables: readonly Syllable[],
+  contrasts: string,
+  spoken?: readonly Syllable[],
+  alsoSpoken?: readonly Syllable[],
+];
 
 /** A row names each of its contrasts by one letter: a for the first, b for the second. */
 export const contrastLetter = (contrast: Contrast): string =>
@@ -27,41 +40,33 @@ function readContrasts(letters: string): readonly Contrast[] {
   return contrasts;
 }
 
-/** Read by index: destructuring runs an iterator, which is slow without a JIT. */
-type Fields = [string, string, string, string?, string?];
-
 export const characterId = (text: string, reading: Syllable): string =>
   'c:' + text + reading;
 
-/** character | reading | contrasts | hint word | other readings */
-export function readCharacterRow(row: string, index: number): Character {
-  const fields = row.split(FIELD_SEPARATOR) as Fields;
-  const syllables = [fields[1]];
+// Rows are read by index, since destructuring runs an iterator, which is slow without a JIT.
+
+export function readCharacterRow(row: CharacterRow, index: number): Character {
+  const syllables = [row[1]];
   return {
-    id: characterId(fields[0], fields[1]),
+    id: characterId(row[0], row[1]),
     category: 'mono',
     order: index + 1,
-    text: fields[0],
+    text: row[0],
     syllables,
     spoken: syllables,
-    contrasts: readContrasts(fields[2]),
-    hint: fields[3],
-    readings: fields[4] ? syllables.concat(fields[4].split(' ')) : syllables,
+    contrasts: readContrasts(row[2]),
+    hint: row[3],
+    readings: row[4] ? syllables.concat(row[4]) : syllables,
   };
 }
 
-/** word | dictionary reading | contrasts | spoken reading, if it differs | another that passes */
-export function readWordRow(row: string, index: number): Word {
-  const fields = row.split(FIELD_SEPARATOR) as Fields;
-  const syllables = fields[1].split(' ');
-  return {
-    id: 'w:' + fields[0],
-    category: 'multi',
-    order: index + 1,
-    text: fields[0],
-    syllables,
-    spoken: fields[3] ? fields[3].split(' ') : syllables,
-    contrasts: readContrasts(fields[2]),
-    alsoSpoken: fields[4]?.split(' '),
-  };
-}
+export const readWordRow = (row: WordRow, index: number): Word => ({
+  id: 'w:' + row[0],
+  category: 'multi',
+  order: index + 1,
+  text: row[0],
+  syllables: row[1],
+  spoken: row[3] ?? row[1],
+  contrasts: readContrasts(row[2]),
+  alsoSpoken: row[4],
+});

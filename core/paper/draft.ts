@@ -20,19 +20,20 @@ export interface Deal {
   random: Random;
 }
 
-export interface Rules<Kind extends Card> {
-  allows(card: Kind): boolean;
-  /** From 0 to 1: how readily an allowed card is drawn. */
-  chanceOf(card: Kind): number;
-}
+/** A pool is walked in steps of a prime larger than it, which reaches each card once, out of order. */
+const STRIDE = 1_000_003;
+
+/** Sample papers lean to the commoner characters. The bank's words are chosen to match them as they are. */
+const COMMON_CHARACTERS = 3200;
 
 /** Each pick is the best of a few draws: more would make papers alike, fewer would miss quotas. */
 const DRAWS_PER_PICK = 10;
 
 /** Finals count most, since their quotas take three quarters of a section. */
 const WORTH = {
-  lackingFinal: 8,
-  lackingInitial: 4,
+  lackingFinal: 12,
+  lackingInitial: 8,
+  commonCharacter: 0.1,
   eachUseOfTone: -1,
   repeatedCharacter: -20,
 };
@@ -63,37 +64,37 @@ export class Draft<Kind extends Card> {
   /** Adds cards from a pool while more are wanted, leaving this paper's pile only when that has run out. */
   fill(
     pool: readonly Kind[],
-    rules: Rules<Kind>,
+    allows: (card: Kind) => boolean,
     wantsMore: () => boolean,
   ): void {
-    const pile = pool.filter(
-      card => card.order % PAPERS_WITHOUT_REPEATS === this.deal.pile,
-    );
     while (wantsMore()) {
       const card =
-        this.bestDrawn(pile, rules) ?? this.bestDrawn(pool.slice(), rules);
+        this.bestDrawn(pool, allows, true) ??
+        this.bestDrawn(pool, allows, false);
       if (!card) return;
       this.add(card);
     }
   }
 
-  /** Shuffles only as much of the pool as it looks at. */
-  private bestDrawn(pool: Kind[], rules: Rules<Kind>): Kind | undefined {
-    const { random } = this.deal;
+  private bestDrawn(
+    pool: readonly Kind[],
+    allows: (card: Kind) => boolean,
+    fromPile: boolean,
+  ): Kind | undefined {
+    const { pile, random } = this.deal;
+    const { length } = pool;
+    let position = Math.floor(random() * length);
     let best: Kind | undefined;
     let bestWorth = -Infinity;
     for (
-      let left = pool.length, draws = 0;
-      left > 0 && draws < DRAWS_PER_PICK;
-      left--
+      let steps = 0, draws = 0;
+      steps < length && draws < DRAWS_PER_PICK;
+      steps++
     ) {
-      const position = Math.floor(random() * left);
+      position = (position + STRIDE) % length;
       const card = pool[position] as Kind;
-      pool[position] = pool[left - 1] as Kind;
-      pool[left - 1] = card;
-      if (!rules.allows(card) || this.cards.includes(card)) continue;
-      best ??= card;
-      if (random() >= rules.chanceOf(card)) continue;
+      if (fromPile && card.order % PAPERS_WITHOUT_REPEATS !== pile) continue;
+      if (!allows(card) || this.cards.includes(card)) continue;
       draws++;
       const worth = this.worthOf(card);
       if (worth <= bestWorth) continue;
@@ -104,19 +105,24 @@ export class Draft<Kind extends Card> {
   }
 
   /** A card is worth more for each quota that it serves, and less for a tone or a character that is already there. */
-  private worthOf({ text, syllables }: Kind): number {
-    return syllables.reduce((worth, syllable, index) => {
-      const { initial, final, tone, erhua } = partsOf(syllable);
-      return (
-        worth +
-        (!erhua && this.lacks('final', final) ? WORTH.lackingFinal : 0) +
-        (this.lacks('initial', initial) ? WORTH.lackingInitial : 0) +
-        (this.counts[tone] ?? 0) * WORTH.eachUseOfTone +
-        (this.printed.includes(text.charAt(index))
-          ? WORTH.repeatedCharacter
-          : 0)
-      );
-    }, 0);
+  private worthOf({ category, order, text, syllables }: Kind): number {
+    return syllables.reduce(
+      (worth, syllable, index) => {
+        const { initial, final, tone, erhua } = partsOf(syllable);
+        return (
+          worth +
+          (!erhua && this.lacks('final', final) ? WORTH.lackingFinal : 0) +
+          (this.lacks('initial', initial) ? WORTH.lackingInitial : 0) +
+          (this.counts[tone] ?? 0) * WORTH.eachUseOfTone +
+          (this.printed.includes(text.charAt(index))
+            ? WORTH.repeatedCharacter
+            : 0)
+        );
+      },
+      category === 'mono' && order <= COMMON_CHARACTERS
+        ? WORTH.commonCharacter
+        : 0,
+    );
   }
 
   private add(card: Kind): void {

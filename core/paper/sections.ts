@@ -1,24 +1,13 @@
 import { characterId } from 'core/bank/rows';
 import type { Bank, Character, Word } from 'core/bank/types';
 import { PAPER_SIZE } from 'core/exam/sections';
-import { NEUTRAL_TONE, type Final, type Initial } from 'core/pinyin/sounds';
+import type { Final, Initial } from 'core/pinyin/sounds';
 import type { Syllable } from 'core/pinyin/syllable';
 import { arrange } from './arrange';
-import {
-  Draft,
-  partsOf,
-  type Card,
-  type Deal,
-  type QUOTAS,
-  type Rules,
-} from './draft';
+import { Draft, partsOf, type Card, type Deal, QUOTAS } from './draft';
 
-/** Sample papers lean to the commoner characters. The words need no such lean: the bank's are chosen to match. */
-const COMMON_CHARACTERS = 1800;
-const RARE_CHARACTER_CHANCE = 0.6;
-
-/** Nearly every first draft fits. */
-const MAX_DRAFTS = 10;
+/** Over nine first drafts in ten fit. */
+const MAX_DRAFTS = 20;
 
 const WORD_QUOTAS = {
   thirdThenThird: 3,
@@ -29,26 +18,47 @@ const WORD_QUOTAS = {
 
 type WordKind = keyof typeof WORD_QUOTAS | 'plain';
 
-/** Meets the quota of each initial or of each final, the scarcest first. */
-function cover<Kind extends Card>(
-  draft: Draft<Kind>,
-  part: keyof typeof QUOTAS,
+/** The cards that test one initial or final, in a list for each syllable. */
+interface Pool<Kind extends Card> {
+  part: keyof typeof QUOTAS;
+  sound: Initial | Final;
+  lists: (readonly Kind[])[];
+}
+
+/** The sound with the fewest syllables for its quota comes first. */
+function poolsOf<Kind extends Card>(
   bySyllable: ReadonlyMap<Syllable, readonly Kind[]>,
-  rules: Rules<Kind>,
-): void {
-  const pools = new Map<Initial | Final, (readonly Kind[])[]>();
+): Pool<Kind>[] {
+  const pools: Partial<Record<Initial | Final, Pool<Kind>>> = {};
   bySyllable.forEach((holders, syllable) => {
-    const sound = partsOf(syllable)[part];
-    const pool = pools.get(sound);
-    if (pool) pool.push(holders);
-    else if (sound !== 'io') pools.set(sound, [holders]);
+    const { initial, final } = partsOf(syllable);
+    (pools[final] ??= { part: 'final', sound: final, lists: [] }).lists.push(
+      holders,
+    );
+    (pools[initial] ??= {
+      part: 'initial',
+      sound: initial,
+      lists: [],
+    }).lists.push(holders);
   });
-  for (const [sound, pool] of [...pools].sort(
-    (first, second) => first[1].length - second[1].length,
-  )) {
+  return Object.values(pools)
+    .filter(({ sound }) => sound !== 'io')
+    .sort(
+      (first, second) =>
+        first.lists.length / QUOTAS[first.part] -
+        second.lists.length / QUOTAS[second.part],
+    );
+}
+
+function meetSoundQuotas<Kind extends Card>(
+  draft: Draft<Kind>,
+  pools: readonly Pool<Kind>[],
+  allows: (card: Kind) => boolean,
+): void {
+  for (const { part, sound, lists } of pools) {
     const isLacking = (): boolean => draft.lacks(part, sound);
     if (isLacking())
-      draft.fill(([] as Kind[]).concat(...pool), rules, isLacking);
+      draft.fill(([] as Kind[]).concat(...lists), allows, isLacking);
   }
 }
 
@@ -78,31 +88,27 @@ const isUsualReading = (
 
 export function drawCharacters(bank: Bank, deal: Deal): Character[] {
   const size = PAPER_SIZE.characters;
-  const rules: Rules<Character> = {
-    allows: card =>
-      card.syllables.every(
-        syllable => partsOf(syllable).tone !== NEUTRAL_TONE,
-      ) && isUsualReading(bank, card),
-    chanceOf: ({ order }) =>
-      order <= COMMON_CHARACTERS ? 1 : RARE_CHARACTER_CHANCE,
-  };
+  const pools = poolsOf(bank.bySyllable.mono);
+  const allows = (card: Character): boolean =>
+    !card.contrasts.includes('neutral') && isUsualReading(bank, card);
   return fitted<Character>(size, deal, draft => {
-    cover(draft, 'final', bank.bySyllable.mono, rules);
-    cover(draft, 'initial', bank.bySyllable.mono, rules);
-    draft.fill(bank.items.mono, rules, () => draft.cards.length < size);
+    meetSoundQuotas(draft, pools, allows);
+    draft.fill(bank.items.mono, allows, () => draft.cards.length < size);
   });
 }
 
 /** Undefined for a word that is not of two syllables. */
-function kindOf({ syllables }: Word): WordKind | undefined {
-  const parts = syllables.map(partsOf);
-  const first = parts[0];
-  const second = parts[1];
-  if (!first || !second || parts.length > 2) return undefined;
-  if (first.erhua || second.erhua) return 'erhua';
-  if (second.tone === NEUTRAL_TONE) return 'neutral';
-  if (first.tone !== 3) return 'plain';
-  return second.tone === 3 ? 'thirdThenThird' : 'thirdThenOther';
+function kindOf({ syllables, contrasts }: Word): WordKind | undefined {
+  if (syllables.length !== 2) return undefined;
+  if (contrasts.includes('erhua')) return 'erhua';
+  if (contrasts.includes('neutral')) return 'neutral';
+  if (!syllables[0]?.endsWith('3')) return 'plain';
+  return syllables[1]?.endsWith('3') ? 'thirdThenThird' : 'thirdThenOther';
+}
+
+function hasFullFinalsAndTones(word: Word): boolean {
+  const kind = kindOf(word);
+  return kind !== undefined && kind !== 'neutral' && kind !== 'erhua';
 }
 
 /** Erhua drops a closing i or n, so several finals come out alike: 名牌儿 and 老伴儿 both end in -ar. */
@@ -113,37 +119,35 @@ const erhuaFinalOf = ({ syllables }: Word): string | undefined =>
     ?.final.replace(/^(ei|en|-izh?)$/, 'ə')
     .replace(/(.)[in]$/, '$1');
 
-const wordRules = (allows: (word: Word) => boolean): Rules<Word> => ({
-  allows,
-  chanceOf: () => 1,
-});
+function meetWordQuota(
+  draft: Draft<Word>,
+  words: readonly Word[],
+  kind: keyof typeof WORD_QUOTAS,
+): void {
+  const isOfKind = (word: Word): boolean => kindOf(word) === kind;
+  const repeatsErhua = (word: Word): boolean =>
+    kind === 'erhua' &&
+    draft.cards.map(erhuaFinalOf).includes(erhuaFinalOf(word));
+  draft.fill(
+    words,
+    word => isOfKind(word) && !repeatsErhua(word),
+    () => draft.cards.filter(isOfKind).length < WORD_QUOTAS[kind],
+  );
+}
 
-export function drawWords(bank: Bank, deal: Deal): Word[] {
+export function drawWords({ items, bySyllable }: Bank, deal: Deal): Word[] {
   const size = PAPER_SIZE.words;
-  const fullTones = wordRules(word => {
-    const kind = kindOf(word);
-    return kind !== undefined && kind !== 'neutral' && kind !== 'erhua';
-  });
+  const pools = poolsOf(bySyllable.multi);
   return fitted<Word>(size, deal, draft => {
-    const hasNewErhua = (word: Word): boolean =>
-      !draft.cards.map(erhuaFinalOf).includes(erhuaFinalOf(word));
-    const meetQuota = (kind: keyof typeof WORD_QUOTAS): void =>
-      draft.fill(
-        bank.items.multi,
-        wordRules(
-          word =>
-            kindOf(word) === kind && (kind !== 'erhua' || hasNewErhua(word)),
-        ),
-        () =>
-          draft.cards.filter(word => kindOf(word) === kind).length <
-          WORD_QUOTAS[kind],
-      );
-    meetQuota('erhua');
-    meetQuota('neutral');
-    meetQuota('thirdThenThird');
-    cover(draft, 'final', bank.bySyllable.multi, fullTones);
-    cover(draft, 'initial', bank.bySyllable.multi, fullTones);
-    meetQuota('thirdThenOther');
-    draft.fill(bank.items.multi, fullTones, () => draft.cards.length < size);
+    meetWordQuota(draft, items.multi, 'erhua');
+    meetWordQuota(draft, items.multi, 'neutral');
+    meetWordQuota(draft, items.multi, 'thirdThenThird');
+    meetSoundQuotas(draft, pools, hasFullFinalsAndTones);
+    meetWordQuota(draft, items.multi, 'thirdThenOther');
+    draft.fill(
+      items.multi,
+      hasFullFinalsAndTones,
+      () => draft.cards.length < size,
+    );
   });
 }

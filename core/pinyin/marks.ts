@@ -19,13 +19,14 @@ export const toMarkedText = (syllables: readonly Syllable[]): string =>
   syllables.map(toMarked).join(' ');
 
 const ONE_SYLLABLE = /^(?:[a-zɑɡ:]|[\u0300-\u030c])+\d?$/i;
+const TWO_TONES = new RegExp(`([${TONE_MARKS.join('')}\\d].*){2}`);
 
 /** Reads one syllable however it is typed (`lüè`, `lu:e4`, `LUE4`). No tone means neutral. */
 export function readSyllable(typed: string): Syllable | undefined {
-  if (!ONE_SYLLABLE.test(typed.normalize('NFKD').trim())) return undefined;
-  const { letters, tones } = readTyped(typed);
-  const [tone = NEUTRAL_TONE, secondTone = tone] = tones.filter(Boolean);
-  if (secondTone !== tone) return undefined;
+  const text = typed.normalize('NFKD').trim();
+  if (!ONE_SYLLABLE.test(text) || TWO_TONES.test(text)) return undefined;
+  const { letters, tones } = readTyped(text);
+  const tone = tones.find(Boolean) ?? NEUTRAL_TONE;
   const syllable = `${letters}${tone}`;
   return isSyllable(syllable) ? syllable : undefined;
 }

@@ -4,7 +4,7 @@ import { runCommand } from 'tools/shared/command';
 import { projectPath, typedPath } from 'tools/shared/paths';
 import { chooseCharacters } from './characters';
 import { readLexicon } from './lexicon';
-import { characterRow, wordRow } from './rows';
+import { characterRow, rowsFile, wordRow } from './rows';
 import { readCommonCharacters } from './unihan';
 import { chooseWords } from './words';
 
@@ -23,7 +23,7 @@ runCommand(async () => {
   };
   for (const [name, rows] of Object.entries(files)) {
     const file = `assets/bank/${name}.json`;
-    writeFileSync(projectPath(file), `${JSON.stringify(rows, null, 1)}\n`);
+    writeFileSync(projectPath(file), rowsFile(rows));
     console.log(`${file}: ${rows.length} cards`);
   }
 });

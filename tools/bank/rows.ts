@@ -1,4 +1,8 @@
-import { contrastLetter, FIELD_SEPARATOR } from 'core/bank/rows';
+import {
+  contrastLetter,
+  type CharacterRow,
+  type WordRow,
+} from 'core/bank/rows';
 import { contrastsOf } from 'core/pinyin/contrasts';
 import { spokenSyllables } from 'core/pinyin/sandhi';
 import { NEUTRAL_TONE } from 'core/pinyin/sounds';
@@ -11,9 +15,6 @@ import { usualReading } from './usualReading';
 const LIGHT_OR_FULL = plainList('light-or-full');
 const SPOKEN_READINGS = keyedList('spoken-readings');
 
-const toRow = (...fields: string[]): string =>
-  fields.slice(0, fields.findLastIndex(Boolean) + 1).join(FIELD_SEPARATOR);
-
 const contrastField = (syllables: Syllable[], spoken?: Syllable[]): string =>
   contrastsOf(syllables, spoken).map(contrastLetter).join('');
 
@@ -24,19 +25,21 @@ const withLightEnd = (syllables: readonly Syllable[]): Syllable[] =>
       : syllable,
   );
 
-export const characterRow = ({
+export function characterRow({
   text,
   reading,
-  hint = '',
+  hint,
   otherReadings,
-}: CharacterCard): string =>
-  toRow(text, reading, contrastField([reading]), hint, otherReadings.join(' '));
+}: CharacterCard): CharacterRow {
+  const row = [text, reading, contrastField([reading])] as const;
+  return otherReadings.length > 0 ? [...row, hint, otherReadings] : row;
+}
 
 /** A word that may end either way is taught with its full tone. */
 export function wordRow({
   text,
   readings,
-}: Pick<Lexeme, 'text' | 'readings'>): string {
+}: Pick<Lexeme, 'text' | 'readings'>): WordRow {
   const endsEitherWay = LIGHT_OR_FULL.has(text);
   const listed = readings.flat();
   const syllables =
@@ -44,11 +47,11 @@ export function wordRow({
       ? [...listed.slice(0, -1), ...usualReading(text.slice(-1))]
       : listed;
   const spoken = SPOKEN_READINGS.get(text) ?? spokenSyllables(text, syllables);
-  return toRow(
-    text,
-    syllables.join(' '),
-    contrastField(syllables, spoken),
-    spoken.join() === syllables.join() ? '' : spoken.join(' '),
-    endsEitherWay ? withLightEnd(spoken).join(' ') : '',
-  );
+  const row = [text, syllables, contrastField(syllables, spoken)] as const;
+  if (endsEitherWay) return [...row, spoken, withLightEnd(spoken)];
+  return spoken.join() === syllables.join() ? row : [...row, spoken];
 }
+
+/** JSON with one row a line, so that a diff shows the cards that changed. */
+export const rowsFile = (rows: readonly (CharacterRow | WordRow)[]): string =>
+  `[\n${rows.map(row => JSON.stringify(row)).join(',\n')}\n]\n`;

@@ -30,7 +30,8 @@ const PHRASE = /[出到住着上下入掉个]$/;
 const LEFT_OUT = plainList('left-out');
 const LIGHT_OR_FULL = plainList('light-or-full');
 
-interface Candidate extends Lexeme {
+interface Candidate {
+  word: Lexeme;
   band: number;
   parts: SyllableParts[];
 }
@@ -50,18 +51,18 @@ function candidatesIn(
     return 2 * Math.log(senses.length) + Math.log(frequency / rarest) - rarity;
   };
   return rankedWords(lexicon)
+    .slice(0, RANK_BANDS.at(-1))
     .map((word, index) => ({
-      ...word,
+      word,
       band: RANK_BANDS.findIndex(lastRank => index < lastRank),
       parts: word.readings.flat().map(parseSyllable),
       standing: standing(word),
     }))
     .filter(
-      word =>
-        word.band >= 0 &&
+      ({ word, parts }) =>
         word.readings.length === 1 &&
         word.senses.length > 0 &&
-        !word.parts.some(({ erhua }) => erhua) &&
+        !parts.some(({ erhua }) => erhua) &&
         Array.from(word.text).every(character => common.has(character)) &&
         !PHRASE.test(word.text) &&
         !LEFT_OUT.has(word.text) &&
@@ -95,13 +96,20 @@ function lookUpErhua(lexicon: Lexicon, text: string): Lexeme {
   return { ...word, text, readings: [syllables] };
 }
 
-const isNeutral = ({ text, parts }: Candidate): boolean =>
-  !LIGHT_OR_FULL.has(text) && parts.some(({ tone }) => tone === NEUTRAL_TONE);
+const isNeutral = ({ word, parts }: Candidate): boolean =>
+  parts.some(({ tone }) => tone === NEUTRAL_TONE) &&
+  !LIGHT_OR_FULL.has(word.text);
 
-const isPlain = (word: Candidate, length: number): boolean =>
-  word.parts.length === length &&
-  CONTENT_WORD.test(word.partOfSpeech) &&
-  !isNeutral(word);
+const plainOfLength = (
+  candidates: readonly Candidate[],
+  length: number,
+): Candidate[] =>
+  candidates.filter(
+    candidate =>
+      candidate.parts.length === length &&
+      CONTENT_WORD.test(candidate.word.partOfSpeech) &&
+      !isNeutral(candidate),
+  );
 
 /** The bank's words, the commonest first. */
 export function chooseWords(
@@ -115,29 +123,29 @@ export function chooseWords(
       ...Array.from(plainList('erhua'), text => lookUpErhua(lexicon, text)),
     ].map(word => [word.text, word]),
   );
-  const countOf = (fits: (word: Candidate) => boolean): number =>
-    candidates.filter(word => chosen.has(word.text) && fits(word)).length;
-  const fillTo = (count: number, fits: (word: Candidate) => boolean): void =>
-    candidates
-      .filter(word => !chosen.has(word.text) && fits(word))
-      .slice(0, Math.max(0, count - countOf(fits)))
-      .forEach(word => chosen.set(word.text, word));
+  const chosenAmong = (pool: readonly Candidate[]): number =>
+    pool.filter(({ word }) => chosen.has(word.text)).length;
+  const fillTo = (count: number, pool: readonly Candidate[]): void =>
+    pool
+      .filter(({ word }) => !chosen.has(word.text))
+      .slice(0, Math.max(0, count - chosenAmong(pool)))
+      .forEach(({ word }) => chosen.set(word.text, word));
 
-  fillTo(NEUTRAL_WORDS, isNeutral);
-  fillTo(THREE_SYLLABLE_WORDS, word => isPlain(word, 3));
-  fillTo(FOUR_SYLLABLE_WORDS, word => isPlain(word, 4));
-  for (const final of FINALS)
+  fillTo(NEUTRAL_WORDS, candidates.filter(isNeutral));
+  fillTo(THREE_SYLLABLE_WORDS, plainOfLength(candidates, 3));
+  fillTo(FOUR_SYLLABLE_WORDS, plainOfLength(candidates, 4));
+
+  const pairs = plainOfLength(candidates, 2);
+  for (const wanted of FINALS)
     fillTo(
       WORDS_PER_FINAL,
-      word =>
-        isPlain(word, 2) && word.parts.some(parts => parts.final === final),
+      pairs.filter(({ parts }) => parts.some(({ final }) => final === wanted)),
     );
-
-  const places = WORD_COUNT - chosen.size + countOf(word => isPlain(word, 2));
-  RANK_BANDS.forEach((_, band) =>
+  const places = WORD_COUNT - chosen.size + chosenAmong(pairs);
+  RANK_BANDS.forEach((_, index) =>
     fillTo(
-      Math.floor((places + band) / RANK_BANDS.length),
-      word => isPlain(word, 2) && word.band === band,
+      Math.floor((places + index) / RANK_BANDS.length),
+      pairs.filter(({ band }) => band === index),
     ),
   );
   return [...chosen.values()].sort(commonestFirst);
