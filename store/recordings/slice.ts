@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { progressReset } from 'store/progress/slice';
 import type { SavedFields } from 'store/saving/fields';
 
-export const ATTEMPT_LIMIT = 200;
+const ATTEMPT_LIMIT = 200;
 
 const Attempt = v.object({
   id: v.string(),
