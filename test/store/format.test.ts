@@ -2,6 +2,7 @@ import { loadBank } from 'core/bank/load';
 import { streak } from 'core/progress/streak';
 import { readHistory } from 'core/schedule/history';
 import { todaySummary } from 'core/study/today';
+import type { Billing } from 'services/billing';
 import { selectCardCount, selectMembership } from 'store/entitlement/selectors';
 import {
   selectReport,
@@ -24,9 +25,21 @@ import { MemoryStorage } from 'test/support/storage';
 
 const bank = loadBank();
 
+const outOfReach = () => Promise.reject(new Error('Offline'));
+
+/** With the app store out of reach, only the saved purchases count. */
+const billing: Billing = {
+  getProducts: outOfReach,
+  getEntitlement: outOfReach,
+  consume: outOfReach,
+  purchase: async () => 'offline',
+  restore: async () => 'offline',
+};
+
 const open = (rows: Record<string, string>): Promise<App> =>
   openApp({
     bank,
+    billing,
     clock: new ManualClock(Date.parse('2027-06-04T21:00')),
     storage: new MemoryStorage(Object.entries(rows)),
   });
