@@ -1,6 +1,6 @@
 import { isHanzi } from 'core/pinyin/align';
 import type { MarkedText } from 'tools/content/text/markup';
-import type { CharacterReading } from './erhua';
+import { ERHUA, type CharacterReading } from './erhua';
 import { loadLexicon } from './lexicon';
 import { readWord, type ReadWord } from './readings';
 import { withSuffixes } from './suffixes';
@@ -61,27 +61,43 @@ function corrected(
   };
 }
 
+/** Erhua needs a syllable to join, which e, er and another erhua cannot be. Else 儿 is ér. */
+function withPossibleErhua(
+  word: PlacedWord,
+  index: number,
+  words: readonly PlacedWord[],
+): PlacedWord {
+  const readings = word.readings.map((reading, offset) => {
+    const before =
+      word.readings[offset - 1] ?? words[index - 1]?.readings.at(-1) ?? ERHUA;
+    return reading === ERHUA && /^e?r?\d/.test(before) ? 'er2' : reading;
+  });
+  return { ...word, readings };
+}
+
 /** Gives the words of each clause, read in dictionary tones with the author's corrections. */
 export type ClauseReader = (text: MarkedText) => PlacedWord[][];
 
 export async function loadClauseReader(): Promise<ClauseReader> {
   const lexicon = await loadLexicon();
   const splitWords = createWordSplitter(lexicon);
-  return text =>
-    splitClauses(text).map(runs => {
-      const positions = runs.flatMap(run =>
-        Array.from(run.text, (_, offset) => run.position + offset),
-      );
-      return runs
-        .flatMap(run => splitWords(run.text))
-        .map((word, index, words) => readWord(lexicon, words, word, index))
+
+  const readClause = (runs: readonly Run[], text: MarkedText): PlacedWord[] => {
+    const words = runs.map(run => splitWords(run.text));
+    const read = words
+      .flat()
+      .map((word, index, clause) => readWord(lexicon, clause, word, index));
+    return runs.flatMap((run, index) => {
+      let end = run.position;
+      return read
+        .splice(0, words[index]?.length)
         .map(withSuffixes)
         .map(word => {
-          const [position = 0] = positions.splice(
-            0,
-            Array.from(word.text).length,
-          );
-          return corrected(word, position, text);
-        });
+          end += word.readings.length;
+          return corrected(word, end - word.readings.length, text);
+        })
+        .map(withPossibleErhua);
     });
+  };
+  return text => splitClauses(text).map(runs => readClause(runs, text));
 }

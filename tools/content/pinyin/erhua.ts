@@ -20,8 +20,6 @@ export const splitErhua = (
 export const joinErhua = (readings: readonly CharacterReading[]): Syllable[] =>
   readings
     .map((reading, index) =>
-      readings[index + 1] === ERHUA
-        ? reading.replace(/r?(?=\d)/, 'r')
-        : reading,
+      readings[index + 1] === ERHUA ? reading.replace(/\d/, 'r$&') : reading,
     )
     .filter(reading => reading !== ERHUA);

@@ -1,9 +1,9 @@
 import { pinyin } from 'pinyin-pro';
 import { readSyllable } from 'core/pinyin/marks';
 import { NEUTRAL_TONE } from 'core/pinyin/sounds';
-import { toneOf, withTone } from 'core/pinyin/syllable';
+import { toneOf } from 'core/pinyin/syllable';
 import { contextOf, firstFit, type Rules } from './context';
-import { ERHUA, type CharacterReading } from './erhua';
+import type { CharacterReading } from './erhua';
 import { GRAMMAR_RULES } from './grammarRules';
 import type { Lexicon } from './lexicon';
 import { SENSE_RULES } from './senseRules';

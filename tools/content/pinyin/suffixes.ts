@@ -29,13 +29,7 @@ export function withSuffixes(
       ...word,
       readings: word.readings.with(-1, withTone(last, NEUTRAL_TONE)),
     };
-  const before = words[index - 1]?.readings.at(-1);
-  if (
-    word.text === '儿' &&
-    before &&
-    before !== ERHUA &&
-    !before.startsWith('er')
-  )
+  if (word.text === '儿' && index > 0)
     return { ...word, readings: [ERHUA], alternatives: [['er2']] };
   return word;
 }

@@ -65,12 +65,15 @@ function readCorrection(
       );
     });
   const start = before.length - readings.length;
-  const fits = readings.every((reading, index) =>
-    reading === ERHUA
-      ? before[start + index] === '儿' &&
-        isHanzi(before[start + index - 1] ?? '')
-      : isHanzi(before[start + index] ?? ''),
-  );
+  const fits = readings.every((reading, index) => {
+    const [previous = '', character = ''] = [
+      before[start + index - 1],
+      before[start + index],
+    ];
+    return reading === ERHUA
+      ? character === '儿' && isHanzi(previous)
+      : isHanzi(character);
+  });
   if (!fits)
     throw new Error(
       `the correction (${typed}) ${place(before)} does not fit the characters before it.`,
