@@ -33,7 +33,7 @@ export function readTyped(typed: string): TypedPinyin {
   return {
     letters: pieces.map(piece => piece[0]).join(''),
     tones: pieces.map(typedTone),
-    breaks: pieces.map(piece => /[^a-z\u0300-\u036f]/.test(piece)),
+    breaks: pieces.map(piece => /[^\u0300-\u036f]/.test(piece.slice(1))),
   };
 }
 
