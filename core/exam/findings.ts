@@ -1,7 +1,7 @@
+import type { Bank, Clip } from 'core/bank/types';
 import { contrastBetween, type Contrast } from 'core/pinyin/contrasts';
 import { NEUTRAL_TONE } from 'core/pinyin/sounds';
-import { parseSyllable, type Syllable } from 'core/pinyin/syllable';
-import type { StudyBank } from 'core/plan/learner';
+import { parseSyllable } from 'core/pinyin/syllable';
 import { itemsForMistakes } from 'core/study/examMiss';
 import { filesOf, type Report } from './life';
 import { deductionFor } from './marking';
@@ -17,8 +17,8 @@ export interface Finding extends Mistake {
   cause: Cause;
   /** The word or clause that it lies in. */
   context: string | null;
-  /** What the model should say: the whole word, or else the syllable. */
-  modelReading: readonly Syllable[];
+  /** The model's reading of the whole word, or else of the syllable. */
+  clip: Clip;
   recording: { name: string; fromMs: number; toMs: number } | null;
   /** The card that reviews it, if the bank has one. */
   itemId: string | undefined;
@@ -70,7 +70,7 @@ const itemBySyllable = (items: readonly PaperItem[]): PaperItem[] =>
 
 export function findingsOf(
   { paper, takes, result }: Report,
-  bank: StudyBank,
+  bank: Bank,
 ): Finding[] {
   const contexts = {
     1: [],
@@ -93,7 +93,7 @@ export function findingsOf(
     ...mistake,
     cause: causeOf(mistake),
     context: context?.text.trim() ?? null,
-    modelReading: word?.spoken ?? [mistake.expected],
+    clip: bank.clipFor(word?.spoken ?? [mistake.expected]),
     recording: recordingOf(mistake, takes),
     itemId: cards[index]?.id,
   }));

@@ -57,7 +57,7 @@ export function MicrophoneCheckScreen({
     <Screen footer={footer}>
       {denied && <MicrophoneNeeded />}
       <Card title={t('check.prompt')} gap="l">
-        <StudyText size={24}>{t('check.sentence')}</StudyText>
+        <StudyText size={22}>{t('check.sentence')}</StudyText>
         <Row gap="s">
           <Icon
             icon={Mic}

@@ -10,7 +10,6 @@ import { IconBadge } from 'components/IconBadge';
 import { PlayButton } from 'components/PlayButton';
 import { Row, Stack } from 'components/Stack';
 import { StudyText } from 'components/StudyText';
-import { SyntheticNote } from 'components/SyntheticNote';
 import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
 import { SPACE } from 'constants/theme/metrics';
@@ -19,7 +18,6 @@ import type { Finding } from 'core/exam/findings';
 import { toMarked } from 'core/pinyin/marks';
 import type { Syllable } from 'core/pinyin/syllable';
 import { useModelTrack } from 'hooks/useModelTrack';
-import { useServices } from 'hooks/useServices';
 import { useAppDispatch, useAppSelector } from 'hooks/useStore';
 import { selectIsInReview } from 'store/exam/selectors';
 import { reviewExamMisses } from 'store/progress/thunks';
@@ -55,7 +53,6 @@ export const MistakeRow = memo(function MistakeRow({
   finding: Finding;
 }): ReactElement {
   const { t } = useTranslation('exam');
-  const { bank } = useServices();
   const dispatch = useAppDispatch();
   const nameOf = useCauseName();
   const {
@@ -68,10 +65,9 @@ export const MistakeRow = memo(function MistakeRow({
     cause,
     context,
     itemId,
-    modelReading,
+    clip,
     recording,
   } = finding;
-  const clip = bank.clipFor(modelReading);
   const model = useModelTrack(clip);
   const isAdded = useAppSelector(
     state => itemId !== undefined && selectIsInReview(state, examId, itemId),
@@ -124,12 +120,9 @@ export const MistakeRow = memo(function MistakeRow({
         </Touchable>
       )}
       {context !== null && <StudyText size={17}>{context}</StudyText>}
-      <Row wrap justify="space-between">
-        <Text variant="note" color="muted">
-          {notes.filter(Boolean).join(' · ')}
-        </Text>
-        <SyntheticNote clip={clip} />
-      </Row>
+      <Text variant="note" color="muted">
+        {notes.filter(Boolean).join(' · ')}
+      </Text>
       {/* The key gives a recycled row buttons that are not playing. */}
       <Row key={`${section}/${index}`} wrap gap="s">
         {recording && (

@@ -25,7 +25,7 @@ function HoldCountdown({ room }: { room: Room }): ReactElement | null {
   const leftMs = holdLeftMs(room, useNow());
   if (leftMs === null) return null;
   return (
-    <Text variant="label" color="amberInk" center>
+    <Text variant="label" center>
       {leftMs < 0
         ? t('paused.tooLate')
         : t('paused.held', { time: format.timer(Math.ceil(leftMs / 1000)) })}

@@ -7,6 +7,7 @@ import { Notice } from 'components/Notice';
 import { List } from 'components/List';
 import { Screen } from 'components/Screen';
 import { Stack } from 'components/Stack';
+import { SyntheticNote } from 'components/SyntheticNote';
 import { Text } from 'components/Text';
 import { SPACE } from 'constants/theme/metrics';
 import { findingsOf, listedFindings, type Cause } from 'core/exam/findings';
@@ -40,11 +41,10 @@ export function ScoredView({
     () => listedFindings(findings, cause),
     [findings, cause],
   );
+  const synthetic = listed.find(({ clip }) => clip.synthetic);
+  const itemIds = [...new Set(listed.flatMap(({ itemId }) => itemId ?? []))];
   const unaddedIds = useAppSelector(
-    state =>
-      [...new Set(listed.flatMap(({ itemId }) => itemId ?? []))].filter(
-        itemId => !selectIsInReview(state, examId, itemId),
-      ),
+    state => itemIds.filter(itemId => !selectIsInReview(state, examId, itemId)),
     shallowEqual,
   );
 
@@ -55,7 +55,12 @@ export function ScoredView({
         onPress={() => dispatch(reviewExamMisses(examId, unaddedIds))}
       />
     ) : (
-      <Button kind="plain" label={t('result.back')} onPress={onLeave} />
+      <>
+        {itemIds.length > 0 && (
+          <Notice kind="success" message={t('result.allAdded')} />
+        )}
+        <Button kind="secondary" label={t('result.back')} onPress={onLeave} />
+      </>
     );
 
   return (
@@ -90,6 +95,7 @@ export function ScoredView({
                 {t('result.mistakes', { count: listed.length })}
               </Text>
             )}
+            {synthetic && <SyntheticNote clip={synthetic.clip} />}
           </Stack>
         }
         renderItem={({ item }) => <MistakeRow examId={examId} finding={item} />}

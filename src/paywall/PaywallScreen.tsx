@@ -14,6 +14,7 @@ import type { ScreenProps } from 'navigation/types';
 import type { ProductId } from 'services/billing';
 import { selectIsMember } from 'store/entitlement/selectors';
 import { Benefits } from './Benefits';
+import { Headline } from './Headline';
 import { Offer } from './Offer';
 import { useShop } from './useShop';
 
@@ -104,7 +105,7 @@ export function PaywallScreen({
       {reach === 'unreachable' && (
         <Notice kind="warning" message={t('outOfReach')} />
       )}
-      <Benefits />
+      <Headline />
       <Stack gap="s" role="radiogroup" aria-label={t('title')}>
         {offers.map(product => (
           <Offer
@@ -118,6 +119,7 @@ export function PaywallScreen({
       <Text variant="note" color="muted">
         {t(`deal.${deal}.terms`, terms)}
       </Text>
+      <Benefits />
     </Screen>
   );
 }

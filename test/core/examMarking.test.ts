@@ -166,7 +166,7 @@ describe('a report', () => {
     ]);
     expect(findings[2]).toMatchObject({
       context: '努力',
-      modelReading: ['nu3', 'li4'],
+      clip: { name: 'nu3_li4' },
     });
   });
 
