@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, open, readFile, writeFile } from 'node:fs/promises';
+import { cp, mkdir, open, readFile, writeFile } from 'node:fs/promises';
 import { constants } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -41,7 +41,7 @@ const isReady = (): Promise<boolean> =>
 /** A running emulator restarts the function when its file is written, so the same code is not written twice. */
 async function bundleFunction(): Promise<void> {
   const entry = projectPath('dev/functions/index.ts');
-  const target = projectPath('dev/functions/lib/index.mjs');
+  const target = projectPath('build/functions/index.mjs');
   const { stdout: code } = await run(
     'npm',
     ['run', '-s', 'bundle', '--', entry],
@@ -51,7 +51,10 @@ async function bundleFunction(): Promise<void> {
     },
   );
   if (code === (await readFile(target, 'utf8').catch(() => null))) return;
-  await mkdir(path.dirname(target), { recursive: true });
+  await cp(
+    projectPath('dev/functions/package.json'),
+    projectPath('build/functions/package.json'),
+  );
   await writeFile(target, code);
 }
 

@@ -4,6 +4,6 @@ import { localVerifier } from './verifier';
 
 export const scoreExam = createScoreExam({
   verifier: localVerifier,
-  // This file runs bundled, from lib/.
-  modelFolder: path.join(import.meta.dirname, '../../../functions/model'),
+  // This file runs bundled, from build/functions/.
+  modelFolder: path.join(import.meta.dirname, '../../functions/model'),
 });
