@@ -9,7 +9,7 @@ import { cheapestPath, type Arc } from './viterbi';
  */
 const COSTS = { added: 0.15, back: 0.75, perSyllableJumped: 0.03 };
 /** A skip competes with squeezing the syllable into a few steps, so its cost is in steps. */
-const SKIP_COST = 6;
+const SKIP_COST = 10;
 const QUICK_SYLLABLE_STEPS = 8;
 
 /** One spoken syllable. */

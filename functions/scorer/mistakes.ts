@@ -1,7 +1,7 @@
 import type { Mistake } from 'core/exam/types';
 import { toneOf, withTone } from 'core/pinyin/syllable';
 import type { Attempt, Reading } from './follow';
-import { slipKey, type Habits } from './patterns';
+import { habitGain, slipKey, type Habits } from './patterns';
 import type { Rival, Thresholds } from './rivals';
 
 /** What it takes to flag one speaker's syllables. */
@@ -16,11 +16,14 @@ export function leadOf(
   rival: Rival,
   { thresholds, habits }: Standard,
 ): number {
-  if (habits.has(slipKey(meant, rival))) return rival.gain;
-  return (
-    rival.gain -
-    thresholds[place.section === 3 ? 'passage' : 'lists'][rival.kind]
-  );
+  const { gain, kind, syllable } = rival;
+  const { lists, passage, headStarts } = thresholds;
+  const headStart = (headStarts[syllable] ?? 0) - (headStarts[meant] ?? 0);
+  const lead =
+    place.section === 3 ? gain + headStart - passage[kind] : gain - lists[kind];
+  return habits.has(slipKey(meant, rival))
+    ? Math.max(lead, habitGain(rival))
+    : lead;
 }
 
 function faultIn(

@@ -11,6 +11,7 @@ const HABIT_RATES = [0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
 const MAX_GAIN = 3;
 /** The log odds by which a habit must explain the exam better than chance does. */
 const PROOF = 4.5;
+const THIN_DATA_DISCOUNT = 4;
 
 /** One direction of a contrast that a speaker keeps losing, such as zh said as z. */
 interface Habit {
@@ -30,6 +31,10 @@ export function slipKey(
   return `${contrast ?? ''} ${sounds(meant) < sounds(syllable) ? '<' : '>'}`;
 }
 
+/** The corpus has little erhua and doubtful neutral tones, so their gains are discounted. */
+export const habitGain = ({ kind, gain }: Rival): number =>
+  kind === 'erhua' || kind === 'neutral' ? gain - THIN_DATA_DISCOUNT : gain;
+
 function evidenceOfHabit(gains: readonly number[]): number {
   const ratios = gains.map(gain => Math.exp(Math.min(gain, MAX_GAIN)));
   const fit = (rate: number): number =>
@@ -45,7 +50,7 @@ export function findHabits(readings: readonly Reading[]): Habits {
       if (!rival.contrast) continue;
       const key = slipKey(meant, rival);
       const slip = slips.get(key) ?? { contrast: rival.contrast, gains: [] };
-      slip.gains.push(rival.gain);
+      slip.gains.push(habitGain(rival));
       slips.set(key, slip);
     }
   const habits = new Map<string, Habit>();

@@ -21,6 +21,8 @@ export interface Thresholds {
   passage: Record<RivalKind, number>;
   /** The further gain that makes a flaw an error. */
   clearWin: number;
+  /** In the passage, what each syllable gains by being common. The rarest are not listed. */
+  headStarts: Record<Syllable, number>;
 }
 
 /** A syllable that may have been said in place of the right one. */
@@ -91,7 +93,7 @@ function differsOnlyUnderErhua(meant: Syllable, rival: Syllable): boolean {
 
 /** Picks the accepted reading that fits best, and weighs against it whatever else may have been said. */
 export function weighRivals(
-  { accepted, expected }: Place,
+  { accepted, expected, section }: Place,
   likelihood: Likelihood,
 ): { meant: Syllable; rivals: Rival[] } {
   const fit = (syllable: Syllable): number =>
@@ -108,6 +110,8 @@ export function weighRivals(
         !accepted.includes(syllable) &&
         !differsOnlyUnderErhua(meant, syllable),
     )
+    // A word of the passage may be stressed, so only section 2 holds her to a neutral tone.
+    .filter(({ kind }) => kind !== 'neutral' || section === 2)
     .map(rival => ({ ...rival, gain: fit(rival.syllable) - fit(meant) }));
   return { meant, rivals };
 }

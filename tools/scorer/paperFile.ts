@@ -39,7 +39,9 @@ export function parsePaper(text: string): PaperItem[] {
     .normalize('NFKC')
     .toLowerCase()
     .split(/\r\n?|\n/)
-    .flatMap((line, index) => (line.trim() ? readItem(line, index + 1) : []));
+    .flatMap((line, index) =>
+      /[\p{L}\d]/u.test(line) ? readItem(line, index + 1) : [],
+    );
   const { length } = items.flatMap(({ spoken }) => spoken);
   if (length === 0 || length > MAX_SYLLABLES)
     throw new Error(

@@ -4,7 +4,8 @@ import { SECTION_INDEXES } from 'core/exam/sections';
 import { scoreSection } from 'functions/scorer/exam';
 import { loadModel } from 'functions/scorer/model';
 import { runCommand } from 'tools/shared/command';
-import { projectPath, typedPath } from 'tools/shared/paths';
+import { typedPath } from 'tools/shared/paths';
+import { MODEL_FOLDER } from './modelFolder';
 import { parsePaper } from './paperFile';
 
 const USAGE =
@@ -22,7 +23,7 @@ runCommand(async () => {
       ? parsePaper(await readFile(typedPath(paper), 'utf8'))
       : [];
   const recording = await readFile(typedPath(audio));
-  const model = await loadModel(projectPath('functions/model'));
+  const model = await loadModel(MODEL_FOLDER);
   const { score, mistakes } = await scoreSection(model, section, items, [
     recording,
   ]);
