@@ -50,16 +50,18 @@ export function PaywallScreen({
   if (!chosen) {
     const state = typeof products === 'string' ? products : 'unavailable';
     return (
-      <Screen>
+      <Screen
+        footer={
+          state === 'unreachable' && (
+            <Button label={t('common:retry')} onPress={reload} />
+          )
+        }
+      >
         <StateView
           icon={EMPTY_ICONS[state]}
           title={t(`${state}.title`)}
           body={t(`${state}.body`)}
-        >
-          {state === 'unreachable' && (
-            <Button label={t('common:retry')} onPress={reload} />
-          )}
-        </StateView>
+        />
       </Screen>
     );
   }
