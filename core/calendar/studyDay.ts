@@ -1,11 +1,4 @@
-import {
-  DAY_MS,
-  daysBetween,
-  HOUR_MS,
-  MINUTE_MS,
-  utcDay,
-  type Day,
-} from './day';
+import { DAY_MS, HOUR_MS, MINUTE_MS, utcDay, type Day } from './day';
 
 /** Gives the minutes that the local clock is ahead of UTC at an instant. */
 export type TimeZone = (ms: number) => number;
@@ -25,10 +18,12 @@ export const localMoment = (ms: number): Moment => ({ ms, zone: deviceZone });
 
 /** The current study day. Flying west does not reopen yesterday, but a clock set further back is followed. */
 export function studyDay({ ms, zone }: Moment, latestDay: Day | null): Day {
-  const byClock = utcDay(ms + zone(ms) * MINUTE_MS - DAY_START_HOUR * HOUR_MS);
-  return latestDay !== null && daysBetween(byClock, latestDay) === 1
-    ? latestDay
-    : byClock;
+  const byClockMs = ms + zone(ms) * MINUTE_MS - DAY_START_HOUR * HOUR_MS;
+  // Within a day of the latest day's start is that day or the one before it.
+  const stays =
+    latestDay !== null &&
+    [-1, 0].includes(Math.floor((byClockMs - Date.parse(latestDay)) / DAY_MS));
+  return stays ? latestDay : utcDay(byClockMs);
 }
 
 export function studyDayEndMs(day: Day, zone: TimeZone): number {

@@ -3,9 +3,10 @@ import type { Day } from 'core/calendar/day';
 import { studyDay, type Moment } from 'core/calendar/studyDay';
 import type { ReviewState } from 'core/schedule/reviewState';
 import type { DayPlan } from './dayPlan';
-import type { PaceSample } from './pace';
 import type { Plan } from './plan';
 import type { Tallies } from './tallies';
+
+export type PaceSample = readonly [spentSec: number, estimateSec: number];
 
 /** The small part of a learner's state, which does not grow. */
 export interface Profile {
@@ -17,6 +18,7 @@ export interface Profile {
   latestDay: Day | null;
   /** How each contrast fared in first ratings and mock exams. */
   contrasts: Tallies;
+  /** The latest cards' times. */
   pace: readonly PaceSample[];
 }
 

@@ -36,7 +36,7 @@ export function planPreviewer(
   const date = todayOf(context);
   const today = learner.days.get(date) ?? blankDay(date);
   const survey = surveyBank(context);
-  const pace = paceOf(learner.pace);
+  const pace = paceOf(learner);
   const owedByCategories = new Map<string, number[]>();
 
   return choices => {
@@ -51,10 +51,10 @@ export function planPreviewer(
     const load: DayLoad[] = [];
     runTrial(workload, choices.days, dailyBudgetSec(pace), day => {
       const done = load.length === 0 ? today : { doneSec: 0, doneNewSec: 0 };
-      const newSec = Math.floor(day.newSec * pace + done.doneNewSec);
+      const newSec = Math.floor(day.newSec * pace.factor + done.doneNewSec);
       const totalSec = Math.min(
         CAP_SEC,
-        Math.floor((day.newSec + day.reviewSec) * pace + done.doneSec),
+        Math.floor((day.newSec + day.reviewSec) * pace.factor + done.doneSec),
       );
       load.push({ newSec, reviewSec: totalSec - newSec });
     });

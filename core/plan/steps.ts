@@ -42,7 +42,7 @@ function buildToday(context: Context, plan: Plan): DayPlan {
   const shortfall = shortfallOf(
     workload,
     daysLeft(plan.endDate, date),
-    paceOf(learner.pace),
+    paceOf(learner),
   );
   return { ...fillDay(context, survey, plan, day), shortfall };
 }

@@ -7,11 +7,14 @@ import { addTallies, type Tallies, type Tally } from './tallies';
 export const weaknessOf = (tally: Tally | undefined): number =>
   ((tally?.missed ?? 0) + 1) / ((tally?.seen ?? 0) + 4);
 
-const tallyEach = (
+function tallyEach(
   contrasts: readonly Contrast[],
   tallyOf: (contrast: Contrast) => Tally,
-): Tallies =>
-  Object.fromEntries(contrasts.map(contrast => [contrast, tallyOf(contrast)]));
+): Tallies {
+  const tallies: Tallies = {};
+  for (const contrast of contrasts) tallies[contrast] = tallyOf(contrast);
+  return tallies;
+}
 
 /** A home region counts as one miss of each of its typical contrasts, which a few ratings outweigh. */
 export const withRegion = (tallies: Tallies, region: Region | null): Tallies =>

@@ -42,7 +42,7 @@ export function owedReviews(
   });
   return reviewLoad(
     Array.from(cohorts.values()),
-    dailyBudgetSec(paceOf(context.learner.pace)),
+    dailyBudgetSec(paceOf(context.learner)),
   );
 }
 

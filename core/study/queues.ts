@@ -24,19 +24,18 @@ function cardsStillValid(
   ids: readonly string[],
   kind: CardKind,
 ): Card[] {
-  return ids.flatMap(id => {
+  const cards: Card[] = [];
+  for (const id of ids) {
     const item = bank.get(id);
     const state = learner.reviews.get(id);
-    if (
-      !item ||
-      (kind === 'new') === (state !== undefined) ||
-      isLocked(item, state, learner.member)
-    )
-      return [];
-    return state?.pinned || learner.plan?.categories.includes(item.category)
-      ? cardFor(item, kind)
-      : [];
-  });
+    if (!item || isLocked(item, state, learner.member)) continue;
+    const isOfKind = kind === 'new' ? !state : !!state;
+    const isPlanned =
+      state?.pinned === true ||
+      learner.plan?.categories.includes(item.category);
+    if (isOfKind && isPlanned) cards.push(cardFor(item, kind));
+  }
+  return cards;
 }
 
 /** The planned cards that are not rated yet, reviews first. */

@@ -119,10 +119,7 @@ export function applyRating(
         : { ...day, contrasts: addTallies(day.contrasts, evidence) },
     profile: {
       contrasts: earlier ? contrasts : addTallies(contrasts, evidence),
-      pace: withSample(pace, [
-        seconds,
-        card.kind === 'return' ? 0 : card.estimateSec,
-      ]),
+      pace: withSample(pace, [seconds, card.estimateSec]),
     },
   };
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { paceOf } from 'core/plan/pace';
 import { DEFAULT_CHOICES, type Choices } from 'core/plan/plan';
 import { planPreviewer } from 'core/plan/preview';
 import { setMembership } from 'core/plan/steps';
@@ -118,5 +119,44 @@ describe('the preview', () => {
       [false, 1800],
       [true, 400],
     ]);
+  });
+});
+
+describe('pace', () => {
+  const characters = () => planned(bank, { categories: ['mono'], days: 5 });
+
+  test.each([
+    [49, 0.5, { factor: 1, measured: false }],
+    [50, 0.5, { factor: 0.9, measured: true }],
+    [50, 1.5, { factor: 1.5, measured: true }],
+  ])(
+    'after %i cards at %d of their estimates is %j',
+    (cards, pace, expected) => {
+      const device = characters();
+      study(device, { cards, pace });
+      expect(paceOf(device.learner)).toEqual(expected);
+    },
+  );
+
+  test('counts the repeats that misses cause, also after weeks away', () => {
+    const device = characters();
+    study(device, {
+      ratingOf: ({ itemId, kind }) =>
+        kind === 'new' && bank.get(itemId)!.order <= 12 ? 'forgot' : 'knew',
+    });
+    openLater(device, 30);
+    expect(paceOf(device.learner).factor).toBeCloseTo(1 + (0.7 * 12) / 60);
+  });
+
+  test('that is slow brings a warning which the estimates alone do not', () => {
+    const warnings = [1, 1.8].map(pace => {
+      const device = planned(bank);
+      for (let day = 0; day < 2; day++) {
+        study(device, { pace });
+        openLater(device);
+      }
+      return today(device).shortfall !== null;
+    });
+    expect(warnings).toEqual([false, true]);
   });
 });

@@ -48,23 +48,20 @@ export interface Extension {
   leastTarget(): number;
 }
 
-/** Steps away from the target in doubling strides until the outcome flips, then bisects. */
+/**
+ * A target can hold while a longer one, which ends on a wave of reviews, does not. So every target is tried in turn,
+ * from one that fails well under the offered one.
+ */
 function leastThatHolds(
   target: number,
-  held: boolean,
   holds: (days: number) => boolean,
 ): number {
-  let failing = held ? TARGET_DAYS.least - 1 : target;
-  let holding = held ? target : TARGET_DAYS.most + 1;
-  for (let stride = Math.ceil(target / 8); holding - failing > 1; stride *= 2) {
-    const middle = Math.floor((failing + holding) / 2);
-    const days = held
-      ? Math.max(middle, holding - stride)
-      : Math.min(middle, failing + stride);
-    if (holds(days)) holding = days;
-    else failing = days;
-  }
-  return holding;
+  let days = Math.max(TARGET_DAYS.least, Math.floor(target * 0.6));
+  if (holds(days))
+    return days === TARGET_DAYS.least ? days : leastThatHolds(days, holds);
+  do days++;
+  while (days < TARGET_DAYS.most && !holds(days));
+  return days;
 }
 
 /** A candidate studies for a week, takes the deadline that Extend offers, once, and studies daily up to it. */
@@ -103,11 +100,9 @@ export function extendAfterWeek(
         .length,
     };
   };
-  const outcome = liveOut(target);
   return {
     target,
-    ...outcome,
-    leastTarget: () =>
-      leastThatHolds(target, outcome.held, days => liveOut(days).held),
+    ...liveOut(target),
+    leastTarget: () => leastThatHolds(target, days => liveOut(days).held),
   };
 }

@@ -165,7 +165,10 @@ export function forecastCase(given: unknown) {
     blankDay(todayOf(device)),
     owedReviews(device, survey, CATEGORIES),
   );
-  const shortfall = shortfallOf(workload, input.daysLeft, input.pace);
+  const shortfall = shortfallOf(workload, input.daysLeft, {
+    factor: input.pace,
+    measured: false,
+  });
   return {
     warn: shortfall !== null,
     x: shortfall?.neededDays,
