@@ -4,7 +4,7 @@ const WINDOW = Math.round(0.05 * SAMPLE_RATE);
 const LOUDEST_RMS = 0.18;
 const HIGHEST_PEAK = 0.9;
 const FADE_IN = Math.round(0.02 * SAMPLE_RATE);
-const FADE_OUT = Math.round(0.05 * SAMPLE_RATE);
+const FADE_OUT = Math.round(0.09 * SAMPLE_RATE);
 
 /** The root mean square of the loudest 50 ms. */
 export function loudness(samples: Float32Array): number {
@@ -28,6 +28,6 @@ export function level(samples: Float32Array): Float32Array {
     (sample, at) =>
       sample *
       gain *
-      Math.min(1, at / FADE_IN, (samples.length - 1 - at) / FADE_OUT),
+      Math.min(1, at / FADE_IN, (samples.length - 1 - at) / FADE_OUT) ** 2,
   );
 }

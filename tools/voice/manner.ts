@@ -10,7 +10,8 @@ export interface Manner {
 
 /** A word read out for study. */
 export const CAREFUL: Manner = {
-  pace: ({ syllable }) => (syllable.tone === NEUTRAL_TONE ? 1.3 : 1.05),
+  pace: ({ syllable }) =>
+    syllable.tone === NEUTRAL_TONE ? 1.25 : syllable.erhua ? 0.95 : 1.05,
   pitch: tonePitch,
 };
 

@@ -3,6 +3,7 @@ import { contextFeatures, type Context } from './context';
 import { BANDS } from './format';
 import { readNetwork, withLeadingInputs } from './network';
 import { FINAL_START, STAGE_COUNT, stagesOf } from './stages';
+import { Timing, type Moment } from './timing';
 
 const DURATIONS = readNetwork('durations');
 const SPECTRA = readNetwork('spectra');
@@ -13,14 +14,6 @@ const POSITION_KNOTS = Array.from(
   (_, index) => index / 2 - 1,
 );
 
-/** An instant in a syllable. */
-export interface Moment {
-  /** The stage, plus the share of it that has passed. */
-  position: number;
-  stageFrames: number;
-  finalFrames: number;
-}
-
 export interface Spectrum {
   envelope: Float32Array;
   /** From 0 to 1. */
@@ -30,12 +23,13 @@ export interface Spectrum {
 /** A syllable's sound at a moment, given the pitch in the recordings' register. */
 export type Spectra = (moment: Moment, hertz: number) => Spectrum;
 
-/** How many frames each stage lasts at the recordings' pace; 0 for a stage that the syllable lacks. */
-export function stageDurations(context: Context): number[] {
+export function timingOf(context: Context): Timing {
   const stages = stagesOf(context);
   const frames = withLeadingInputs(DURATIONS, contextFeatures(context))([]);
-  return Array.from(frames, (count, stage) =>
-    stages.includes(stage) ? Math.max(1, count) : 0,
+  return new Timing(
+    Array.from(frames, (count, stage) =>
+      stages.includes(stage) ? Math.max(1, count) : 0,
+    ),
   );
 }
 

@@ -34,14 +34,21 @@ export interface Sound {
   sampleRate: number;
 }
 
-/** The first channel of an MP3 file. */
-export async function decodeMp3(bytes: Uint8Array): Promise<Sound> {
-  const decoder = new MPEGDecoder();
+/**
+ * Gives the first channel of one MP3 file after another. Starting a decoder costs more than
+ * decoding a clip, but a damaged file can spoil the next one.
+ */
+export async function mp3Decoder(): Promise<(bytes: Uint8Array) => Sound> {
+  const decoder = new MPEGDecoder({ enableGapless: false });
   await decoder.ready;
-  const { channelData, sampleRate, errors } = decoder.decode(bytes);
-  decoder.free();
-  const [samples] = channelData;
-  if (!samples?.length || errors.length > 0)
-    throw new Error('This is not a readable MP3 file');
-  return { samples, sampleRate };
+  return bytes => {
+    const { channelData, sampleRate, errors } = decoder.decode(bytes);
+    const [samples] = channelData;
+    if (!samples?.length || errors.length > 0)
+      throw new Error('This is not a readable MP3 file');
+    return { samples, sampleRate };
+  };
 }
+
+export const decodeMp3 = async (bytes: Uint8Array): Promise<Sound> =>
+  (await mp3Decoder())(bytes);

@@ -19,3 +19,15 @@ export function interpolate(values: ArrayLike<number>, index: number): number {
 
 export const median = (values: readonly number[]): number =>
   interpolate(new Float64Array(values).sort(), (values.length - 1) / 2);
+
+/** Fills each gap with a straight line between its neighbours. */
+export function bridgeGaps(values: readonly (number | undefined)[]): number[] {
+  return values.map((value, index) => {
+    if (value !== undefined) return value;
+    let [left, right] = [index, index];
+    while (left >= 0 && values[left] === undefined) left--;
+    while (right < values.length && values[right] === undefined) right++;
+    const from = values[left] ?? values[right] ?? 0;
+    return mix(from, values[right] ?? from, (index - left) / (right - left));
+  });
+}

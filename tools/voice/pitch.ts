@@ -13,6 +13,7 @@ const WHOLE: Record<FullTone, Contour> = {
   3: [-5.8, -8.2, -9.2, -8.6, -5.4, -2.6],
   4: [3, 1.6, -2.2, -5.6, -7.7, -8.6],
 };
+const THIRD_ENDING_A_WORD: Contour = [-7.2, -8.8, -9.3, -9.3, -8.2, -4.6];
 
 /** Before another syllable the third tone stays low and the fourth stops short. */
 const JOINED: Record<FullTone, Contour> = {
@@ -24,10 +25,10 @@ const JOINED: Record<FullTone, Contour> = {
 const FOURTH_BEFORE_FOURTH: Contour = [3, 2, 0, -2.5, -4, -4.5];
 
 const NEUTRAL_AFTER: Record<Tone, Contour> = {
-  1: [-4, -5.5, -6.5, -7, -7.2, -7.3],
-  2: [-2.3, -4, -5.2, -6, -6.3, -6.5],
+  1: [-5.8, -7, -7.6, -7.8, -7.9, -7.9],
+  2: [-4.4, -5.6, -6.3, -6.7, -6.9, -7],
   3: [-4.2, -3.6, -2.8, -2.3, -2.1, -2],
-  4: [-7.3, -7.9, -8.2, -8.4, -8.5, -8.5],
+  4: [-7.8, -8.5, -8.8, -9, -9, -9],
   5: [-5, -6, -6.8, -7.2, -7.5, -7.5],
 };
 
@@ -41,7 +42,7 @@ const SHORTEST_FULL_DECLINE = 5;
 
 function contourOf({ syllable: { tone }, before, after }: Context): Contour {
   if (tone === NEUTRAL_TONE) return NEUTRAL_AFTER[before?.tone ?? NEUTRAL_TONE];
-  if (!after) return WHOLE[tone];
+  if (!after) return before && tone === 3 ? THIRD_ENDING_A_WORD : WHOLE[tone];
   return tone === 4 && after.tone === 4 ? FOURTH_BEFORE_FOURTH : JOINED[tone];
 }
 

@@ -12,7 +12,10 @@ const VOICED_INITIAL = /^[mnlr]?$/;
 const SURELY_VOICED = 0.7;
 
 /** Voicing follows the sounds. The network decides only at the two edges of a voiceless initial. */
-function isVoiced({ context, position }: Step, voicing: number): boolean {
+function isVoiced(
+  { context, moment: { position } }: Step,
+  voicing: number,
+): boolean {
   if (position < CLOSURE || position > STAGE_COUNT + 0.5) return false;
   if (position >= FINAL_START || VOICED_INITIAL.test(context.syllable.initial))
     return true;
@@ -34,7 +37,7 @@ export function speak(
       .filter(step => step.context === context)
       .map((step): Frame => {
         const { envelope, voicing } = spectra(
-          step,
+          step.moment,
           recordedPitch(step.semitones),
         );
         return {

@@ -10,6 +10,9 @@ const OWN_HERTZ = 232;
 /** Every resonance is lowered, as by a longer vocal tract. */
 const FORMANT_SCALE = 0.94;
 
+/** The recordings are bright and close to the microphone. A shelf takes the edge off the hiss. */
+const SHELF = { decibels: -8, fromHertz: 3000, toHertz: 6500 };
+
 /** A network averages, which blunts the formants. Their height over the surrounding bands is raised by this share. */
 const SHARPENING = 0.35;
 const SURROUNDING_BANDS = 7;
@@ -17,6 +20,13 @@ const SURROUNDING_BANDS = 7;
 const BAND_OF_BIN = Float64Array.from({ length: BINS }, (_, bin) =>
   bandAt((bin * SAMPLE_RATE) / FFT_SIZE / FORMANT_SCALE),
 );
+
+const SHELF_OF_BIN = BAND_OF_BIN.map(band => {
+  const [from, to] = [bandAt(SHELF.fromHertz), bandAt(SHELF.toHertz)];
+  return (
+    (clamp((band - from) / (to - from), 0, 1) * SHELF.decibels * Math.LN10) / 20
+  );
+});
 
 export const recordedPitch = (semitones: number): number =>
   RECORDED_HERTZ * 2 ** (semitones / 12);
@@ -39,5 +49,8 @@ const sharpen = (envelope: Float32Array): Float32Array =>
 export function ownSpectrum(envelope: Float32Array): Float64Array {
   const sharp = sharpen(envelope);
   const gain = Math.log(power(envelope) / power(sharp));
-  return BAND_OF_BIN.map(band => (interpolate(sharp, band) + gain) / 2);
+  return BAND_OF_BIN.map(
+    (band, bin) =>
+      (interpolate(sharp, band) + gain) / 2 + (SHELF_OF_BIN[bin] ?? 0),
+  );
 }

@@ -1,16 +1,14 @@
 /** Lays a breath's syllables out as 10 ms frames, each with its pitch. */
 import type { Context } from './context';
 import type { Manner } from './manner';
-import { stageDurations, type Moment } from './model';
-import { mix, sum } from './numbers';
-import { FINAL_START, STAGE_COUNT } from './stages';
+import { timingOf } from './model';
+import { bridgeGaps } from './numbers';
+import type { Moment } from './timing';
 
-const LEAD_IN_STAGE = -1;
-const LEAD_IN_FRAMES = 3;
-const TAIL_FRAMES = 5;
 const SMOOTHING_PASSES = 4;
 
-export interface Step extends Moment {
+export interface Step {
+  moment: Moment;
   context: Context;
   semitones: number;
 }
@@ -19,45 +17,19 @@ export interface Step extends Moment {
 type Draft = Omit<Step, 'semitones'> & { semitones?: number };
 
 function draftSyllable(context: Context, manner: Manner): Draft[] {
-  const durations = stageDurations(context);
-  const ends = durations.map((_, stage) => sum(durations.slice(0, stage + 1)));
-  const total = sum(durations);
-  const finalFrames = sum(durations.slice(FINAL_START));
-  const length = Math.round(total / manner.pace(context));
-
-  const body = Array.from({ length }, (_, frame): Draft => {
-    const time = ((frame + 0.5) * total) / length;
-    const stage = ends.findIndex(end => end > time);
-    const stageFrames = durations[stage] ?? 1;
-    const position = stage + 1 - ((ends[stage] ?? 0) - time) / stageFrames;
-    const progress = 1 - (total - time) / finalFrames;
-    const semitones =
-      stage < FINAL_START ? undefined : manner.pitch(context, progress);
-    return { context, position, stageFrames, finalFrames, semitones };
-  });
-  const edge = (stage: number, stageFrames: number): Draft[] =>
-    Array.from({ length: stageFrames }, (_, frame) => ({
-      context,
-      position: stage + (frame + 0.5) / stageFrames,
-      stageFrames,
-      finalFrames,
-    }));
+  const timing = timingOf(context);
   return [
-    ...(context.before ? [] : edge(LEAD_IN_STAGE, LEAD_IN_FRAMES)),
-    ...body,
-    ...(context.after ? [] : edge(STAGE_COUNT, TAIL_FRAMES)),
-  ];
-}
-
-function bridgeGaps(values: readonly (number | undefined)[]): number[] {
-  return values.map((value, index) => {
-    if (value !== undefined) return value;
-    let [left, right] = [index, index];
-    while (left >= 0 && values[left] === undefined) left--;
-    while (right < values.length && values[right] === undefined) right++;
-    const from = values[left] ?? values[right] ?? 0;
-    return mix(from, values[right] ?? from, (index - left) / (right - left));
-  });
+    ...(context.before ? [] : timing.leadIn()),
+    ...timing.atPace(manner.pace(context)),
+    ...(context.after ? [] : timing.tail()),
+  ].map(moment => ({
+    context,
+    moment,
+    semitones:
+      moment.progress < 0
+        ? undefined
+        : manner.pitch(context, Math.min(1, moment.progress)),
+  }));
 }
 
 const smooth = (values: readonly number[]): number[] =>
