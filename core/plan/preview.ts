@@ -6,7 +6,7 @@ import { dailyBudgetSec, shortfallOf } from './forecast';
 import { todayOf, type Context } from './learner';
 import { paceOf } from './pace';
 import { planFrom, type Choices } from './plan';
-import { byCategory, openPlaces, surveyBank } from './survey';
+import { byCategory, plannedCount, surveyBank } from './survey';
 import { runTrial } from './trial';
 import { owedReviews, workloadOf } from './workload';
 
@@ -72,9 +72,7 @@ export function planPreviewer(
       endDate: plan.endDate,
       shortfall: shortfallOf(workload, choices.days, pace),
       counts: byCategory(category => ({
-        planned:
-          survey[category].studied.length +
-          openPlaces(survey, category, plan.places),
+        planned: plannedCount(survey, category, plan.places),
         total: bank.items[category].length,
       })),
       load,

@@ -56,7 +56,7 @@ export function surveyBank({ learner, bank }: Context): Survey {
 }
 
 /** How many more of a category's items fit in its places. */
-export function openPlaces(
+function openPlaces(
   survey: Survey,
   category: Category,
   places: Places,
@@ -68,6 +68,14 @@ export function openPlaces(
     ? unseenCount
     : Math.min(unseenCount, Math.max(0, limit - studied.length));
 }
+
+/** How many of a category's items a plan that includes it holds, studied or not. */
+export const plannedCount = (
+  survey: Survey,
+  category: Category,
+  places: Places,
+): number =>
+  survey[category].studied.length + openPlaces(survey, category, places);
 
 /** How many of a category's items the plan has still to introduce. */
 export const unintroducedCount = (

@@ -14,6 +14,8 @@ export interface Stock {
 export interface Workload extends Stock {
   /** Seconds of review already owed on each day from today. */
   reviewLoad: readonly number[];
+  /** Studied or not. */
+  passagesPlanned: number;
   introducedToday: number;
   /** The share of today's cap that is gone, from 0 to 1. */
   usedToday: number;

@@ -14,6 +14,7 @@ import {
   type Cohort,
 } from './reviewLoad';
 import {
+  plannedCount,
   underReview,
   unintroducedCount,
   unintroducedTotal,
@@ -63,6 +64,9 @@ export function workloadOf(
   return {
     ...stockOf(survey, scope),
     reviewLoad: owed,
+    passagesPlanned: scope.categories.includes('passage')
+      ? plannedCount(survey, 'passage', scope.places)
+      : 0,
     introducedToday: introducedIn(today, scope.categories),
     usedToday: usedSec(today) / CAP_SEC,
   };

@@ -34,7 +34,7 @@ const DAILY: Population = {
 const HEADLINE_GROUPS = 3;
 
 /** Finding the least target that holds lives a course several times over, so only one candidate in this many does. */
-const SEARCH_EVERY = 4;
+const SEARCH_EVERY = 5;
 
 interface Breaches {
   capBreaches: number;
