@@ -17,8 +17,7 @@ const oneForEach = (part: 'initial' | 'final'): Iterable<string> =>
     SPELLINGS.map(spelling => [parseSyllable(`${spelling}1`)[part], spelling]),
   ).values();
 
-/** Changes when the voice's sound does: it is taken from every initial, final, tone pair and pause. */
-export async function voiceFingerprint(): Promise<string> {
+async function sampleVoice(): Promise<string> {
   const words = [
     ...[...oneForEach('initial')].map(spelling => [`${spelling}3`]),
     ...[...oneForEach('final')].map(spelling => [
@@ -33,3 +32,9 @@ export async function voiceFingerprint(): Promise<string> {
   const sounds = [...words.map(speakWord), passage.samples, beep()];
   return fingerprint(Buffer.concat(await Promise.all(sounds.map(encodeMp3))));
 }
+
+let sampled: Promise<string> | undefined;
+
+/** Changes when the voice's sound does: it is taken from every initial, final, tone pair and pause. */
+export const voiceFingerprint = (): Promise<string> =>
+  (sampled ??= sampleVoice());
