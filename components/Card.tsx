@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from 'constants/theme/metrics';
 import { groundOf, type Tint } from 'constants/theme/palette';
 import { useColors } from 'hooks/useColors';
+import { layout } from 'styles/layout';
 import { Row, Stack, type StackProps } from './Stack';
 import { Text } from './Text';
 
@@ -34,7 +35,7 @@ export function Card({
     >
       {title !== undefined && (
         <Row wrap gap="xs" justify="space-between">
-          <Text variant="strong" role="heading">
+          <Text variant="strong" role="heading" style={layout.shrink}>
             {title}
           </Text>
           {aside}

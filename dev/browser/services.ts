@@ -7,6 +7,7 @@ import type { Billing } from 'services/billing';
 import { systemClock, type Clock } from 'services/clock';
 import { createFirebaseScoring } from 'services/firebase/scoring';
 import type { Services } from 'services/services';
+import { enlargeBank } from 'tools/bank/enlarge';
 import { browserDevice } from './device';
 import { billingStorage, storage } from './installation';
 import { browserNetwork, isOnline } from './network';
@@ -39,13 +40,15 @@ function createSimulatedBilling(): Billing {
 }
 
 export function createBrowserServices(): Services {
+  const bank = loadBank(imported);
+  const { bankTimes } = readSimulation();
   const recorder = createBrowserRecorder();
   const connection = connectToEmulators(
     location.hostname,
     browserLocalPersistence,
   );
   return {
-    bank: loadBank(imported),
+    bank: bankTimes > 1 ? enlargeBank(bank, bankTimes) : bank,
     billing: createSimulatedBilling(),
     clock,
     device: browserDevice,

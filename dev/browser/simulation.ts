@@ -5,6 +5,8 @@ export interface Simulation {
   clockOffsetMs: number;
   offline: boolean;
   billingMode: BillingMode;
+  /** Copies of the bank, for the benchmark. */
+  bankTimes: number;
 }
 
 const KEY = 'simulation';
@@ -13,6 +15,7 @@ const NOTHING_PRETENDED: Simulation = {
   clockOffsetMs: 0,
   offline: false,
   billingMode: 'normal',
+  bankTimes: 1,
 };
 
 export const readSimulation = (): Simulation => ({

@@ -49,7 +49,7 @@ export function Stepper({ days, onChange }: Props): ReactElement {
     <Row gap="s">
       {button(-1)}
       <Text
-        variant="display"
+        variant="title"
         center
         role="status"
         aria-live="polite"

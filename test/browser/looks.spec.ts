@@ -13,7 +13,8 @@ for (const look of LOOKS) {
       test.slow();
       const { t } = createI18n(look.locale.slice(0, 2));
       const check = name => audit(page, `${nameOf(look)}-${name}`);
-      const press = key => phone.button(new RegExp(`^${t(key)}`)).click();
+      const press = key =>
+        phone.button(new RegExp(`^${t(key).replace(/[()]/g, '.')}`)).click();
       const tab = name => phone.tab(t(`tab.${name}`));
       const scrollTo = key =>
         phone

@@ -70,13 +70,15 @@ test('a crash in a screen shows a way back and loses nothing', async ({
 }) => {
   await phone.tab('Today');
   await phone.button('Start').click();
-  await phone.rate('Knew it');
+  await phone.rate('Knew it', 'Knew it');
   await page.evaluate(() => {
-    String.prototype.normalize = () => {
-      throw new Error('Pinyin cannot be written');
+    const { normalize } = String.prototype;
+    String.prototype.normalize = function (form) {
+      if (form === 'NFC') throw new Error('Pinyin cannot be written');
+      return normalize.call(this, form);
     };
   });
   await phone.button('Show pinyin').click();
   await phone.button('Back to Today').click();
-  await expect(phone.figure(/^New items: 1\//)).toBeVisible();
+  await expect(phone.figure(/^New items: 2\//)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { DAY, expect, MINUTE, test, type Phone } from './support/app';
+import { savedRows } from './support/rows';
 import { playedSounds } from './support/sounds';
 
 /** With 21 initials over 30 days, b is the first day's only card and leads every later day on which it is due. */
@@ -21,19 +22,10 @@ async function leave(phone: Phone) {
 }
 
 /** The saved review state of b. */
-const saved = (phone: Phone) =>
-  phone.page.evaluate(async () => {
-    const result = request =>
-      new Promise(
-        resolve => (request.onsuccess = () => resolve(request.result)),
-      );
-    const database = await result(indexedDB.open('zizheng'));
-    const [table] = database.objectStoreNames;
-    const rows = await result(
-      database.transaction(table).objectStore(table).getAll(),
-    );
-    return rows.map(row => JSON.parse(row)?.['i:b']).find(Boolean);
-  });
+const saved = async (phone: Phone) =>
+  (await savedRows(phone.page, 'v1/progress/reviews/'))
+    .flat()
+    .find(({ itemId }) => itemId === 'initial:b');
 
 const cardB = (phone: Phone) =>
   phone.page.getByRole('heading', { name: 'b', exact: true });
@@ -107,6 +99,7 @@ test('pinyin is hidden until revealed, and undo takes a mis-tap back', async ({
   await expect(cardB(phone)).toBeVisible();
   await expect(phone.text('bō')).toBeHidden();
   await phone.rate('Forgot');
+  await expect.poll(() => saved(phone)).toMatchObject({ lapses: 1 });
   await phone.button('Undo the last rating').click();
   await expect.poll(() => saved(phone)).toBeUndefined();
   await phone.button('Show pinyin').click();

@@ -1,9 +1,10 @@
+import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Uses the browser in CHROMIUM_PATH, else one on the PATH, else an installed Chrome. */
-export function launchOptions(extraArgs: string[] = []) {
+export function launchOptions(extraArgs: string[] = []): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
