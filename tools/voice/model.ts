@@ -14,7 +14,7 @@ const POSITION_KNOTS = Array.from(
   (_, index) => index / 2 - 1,
 );
 
-export interface Spectrum {
+interface Spectrum {
   envelope: Float32Array;
   /** From 0 to 1. */
   voicing: number;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export interface Layer {
+interface Layer {
   /** For each input, its weight in every output. */
   rows: Float32Array[];
   biases: Float32Array;

@@ -13,7 +13,7 @@ export interface Phrase {
   pause: Pause;
 }
 
-export interface SpokenPassage {
+interface SpokenPassage {
   samples: Float32Array;
   durationMs: number;
   sentenceStartsMs: number[];

@@ -11,7 +11,7 @@ type Nucleus = (typeof NUCLEI)[number];
 type Coda = (typeof CODAS)[number];
 
 /** A final as it is said. Finals share these parts, so a rare one is learnt from common ones. */
-export interface Rime {
+interface Rime {
   medial: Medial;
   nucleus: Nucleus;
   coda: Coda;

@@ -46,7 +46,7 @@ const WITHOUT_INITIAL: Partial<Record<Final, Splice>> = {
   ueng: { head: { final: 'uen', stretch: [0, 0.3] }, tail: END_OF_ENG, join: 0.3 },
 };
 
-/** Erhua begins as the plain vowel and ends as one of three curled ones. After -ng the vowel stays nasal. */
+/** Erhua begins as the plain vowel and ends as ar or er. Rounded lips and the nasality of -ng stay. */
 function erhuaSplice(syllable: SyllableParts): Splice {
   const { nucleus, coda } = rimeOf(syllable);
   const plain = rimeOf({ ...syllable, erhua: false });

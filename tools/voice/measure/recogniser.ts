@@ -8,7 +8,7 @@ import type { Utterance } from './utterances';
 
 export type Recogniser = ReadonlyMap<string, Gaussian>;
 
-export interface Match {
+interface Match {
   score: number;
   /** The frame at which each sound begins, from the first after the silence to the closing silence. */
   starts: () => number[];

@@ -14,7 +14,7 @@ const LENGTH_WEIGHT = 8;
 /** Semitones from the first tone. A final with no pitch at all is creak, at the bottom of the range. */
 const CREAK = -11;
 
-export interface Melody {
+interface Melody {
   word: string;
   tones: string;
   features: number[];
