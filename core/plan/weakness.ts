@@ -4,7 +4,7 @@ import { TYPICAL_CONTRASTS, type Region } from './regions';
 import { addTallies, type Tallies, type Tally } from './tallies';
 
 /** The estimated chance of missing a contrast. An untested one stands at a quarter. */
-export const weaknessOf = (tally: Tally | undefined): number =>
+const weaknessOf = (tally: Tally | undefined): number =>
   ((tally?.missed ?? 0) + 1) / ((tally?.seen ?? 0) + 4);
 
 function tallyEach(

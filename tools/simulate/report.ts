@@ -1,6 +1,6 @@
 import type { StudyBank } from 'core/plan/learner';
 import type { Random } from 'core/random';
-import { drawCandidates, type Candidate, type Population } from './candidates';
+import { drawCandidates, type Population } from './candidates';
 import { AMBITIONS, extendAfterWeek } from './deadlines';
 import {
   learningTrial,
