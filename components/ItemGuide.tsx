@@ -6,9 +6,10 @@ import { toMarked } from 'core/pinyin/marks';
 import { useLanguage } from 'hooks/useLanguage';
 import { useServices } from 'hooks/useServices';
 import { useWeakSounds } from 'hooks/useWeakSounds';
+import { layout } from 'styles/layout';
 import { Card } from './Card';
 import { ReadingButton } from './ReadingButton';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { StudyText } from './StudyText';
 import { Tag } from './Tag';
 import { Text } from './Text';
@@ -46,10 +47,15 @@ function TrapGuide({ item }: { item: Character | Word }): ReactElement | null {
       aside={<Tag tint="amber" label={t(`common:contrast.${trap.contrast}`)} />}
     >
       <Row wrap gap="s">
-        <ReadingButton tint="green" {...trap.right} />
+        <Stack gap="xs" style={layout.grow}>
+          <Text variant="caption" color="greenInk" center>
+            {t('guide.say')}
+          </Text>
+          <ReadingButton tint="green" {...trap.right} />
+        </Stack>
         {trap.twin !== undefined && (
-          <>
-            <Text variant="label" color="muted">
+          <Stack gap="xs" style={layout.grow}>
+            <Text variant="caption" color="pinkInk" center>
               {t('guide.not')}
             </Text>
             <ReadingButton
@@ -57,7 +63,7 @@ function TrapGuide({ item }: { item: Character | Word }): ReactElement | null {
               text={characterFor(bank, trap.twin)}
               spoken={[trap.twin]}
             />
-          </>
+          </Stack>
         )}
       </Row>
       <StudyText size={16}>

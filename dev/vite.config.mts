@@ -59,6 +59,7 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       chunkSizeWarningLimit: 5000,
       rolldownOptions: {
+        checks: { moduleLevelDirective: false },
         input: ['index.html', 'phone.html'].map(page => path.join(here, page)),
         moduleTypes: { '.js': 'jsx' },
       },

@@ -69,7 +69,7 @@ const badTargets = (page: Page) =>
         .map(control => control.ariaLabel ?? control.textContent),
     );
 
-/** A browser ignores the phone's text size, so this enlarges all interface text as the phone would. */
+/** A browser ignores the phone's text size, so this enlarges all interface text, even the labels that a phone keeps fixed. */
 const scaleText = (page: Page, scale: number) =>
   page.locator('[dir=auto]').evaluateAll((texts, by) => {
     for (const { style } of texts) {
