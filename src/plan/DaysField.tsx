@@ -28,23 +28,22 @@ export const DaysField = memo(function DaysField({
   }).field;
   const [examDay, setExamDay] = useState<Day | null>(null);
 
+  // A saved plan's days can lie outside the range: near its end, or after the clock was set back.
+  const setDays = (count: number): void =>
+    onChange(Math.min(TARGET_DAYS.most, Math.max(TARGET_DAYS.least, count)));
+
   // A plan that is set by the exam's date ends on its eve.
   const examAfter = (count: number): Date =>
     dayjs(addDays(today, count)).toDate();
   const pickExam = (date: Date): void => {
     const day = dayjs(date).format('YYYY-MM-DD');
     setExamDay(day);
-    onChange(
-      Math.min(
-        TARGET_DAYS.most,
-        Math.max(TARGET_DAYS.least, daysBetween(today, day)),
-      ),
-    );
+    setDays(daysBetween(today, day));
   };
 
   return (
     <Card title={t('days.title')}>
-      <Stepper days={days} onChange={onChange} />
+      <Stepper days={days} onChange={setDays} />
       <Choices
         label={t('days.presets')}
         options={PRESETS}

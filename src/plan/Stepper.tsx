@@ -25,8 +25,7 @@ export function Stepper({ days, onChange }: Props): ReactElement {
   const [held, setHeld] = useState<Direction | null>(null);
   const canStep = (direction: Direction): boolean =>
     direction < 0 ? days > TARGET_DAYS.least : days < TARGET_DAYS.most;
-  const step = (direction: Direction): void =>
-    onChange(Math.max(TARGET_DAYS.least, days + direction));
+  const step = (direction: Direction): void => onChange(days + direction);
   useInterval(
     () => (held && canStep(held) ? step(held) : setHeld(null)),
     held && REPEAT_MS,
