@@ -1,14 +1,16 @@
 import type { PaperItem } from 'core/exam/types';
 import { parseSyllable, type Syllable } from 'core/pinyin/syllable';
-import { align } from './align';
+import { align, type Utterance } from './align';
 import type { FileSpan, Hearing } from './listen';
 import { mean } from './numbers';
-import { weighRivals, type Rival } from './rivals';
+import { twins, weighRivals, type Rival } from './rivals';
 import { scriptOf, type Place, type ReadSection } from './script';
 import { triesThatCount, type Stumbles } from './tries';
 
-/** No character has more readings that differ beyond the tone. It bounds the search. */
+/** Bounds the search, however many readings a paper lists. */
 const MAX_CHAINS = 6;
+/** A syllable's ending dies away into the pause after it, so this much of the pause is judged too. */
+const TAIL_STEPS = 5;
 
 /** The reading of one syllable that counts. */
 export interface Attempt {
@@ -28,11 +30,15 @@ export interface Reading extends Stumbles {
   seconds: number;
 }
 
-function chainsOf({ accepted }: Place, { inventory }: Hearing): number[][] {
-  const chains = accepted
-    .map(parseSyllable)
-    .flatMap(parts => [parts, { ...parts, erhua: false }])
-    .map(parts => inventory.statesOf(parts));
+/** Regional slips align as well as the right reading, so a heavy accent is still on the text. */
+function chainsOf(
+  { accepted, expected }: Place,
+  { inventory }: Hearing,
+): number[][] {
+  const slips = twins(expected).map(({ syllable }) => syllable);
+  const chains = [...accepted, ...slips].map(syllable =>
+    inventory.statesOf(parseSyllable(syllable)),
+  );
   return [
     ...new Map(chains.map(chain => [chain.join(), chain])).values(),
   ].slice(0, MAX_CHAINS);
@@ -51,8 +57,21 @@ export async function follow(
   const utterances =
     syllables.length > 0 ? align(text, misfit, syllableSteps) : [];
   const { tries, ...counts } = triesThatCount(utterances, syllableSteps);
+  const withTail = (utterance: Utterance): Utterance => {
+    const next = utterances.find(({ start }) => start >= utterance.end);
+    return {
+      ...utterance,
+      end: Math.min(
+        utterance.end + TAIL_STEPS,
+        next?.start ?? misfit.steps.length,
+      ),
+    };
+  };
   const judged = new Map(
-    (await hearing.judge(tries)).map(spoken => [spoken.place, spoken]),
+    (await hearing.judge(tries.map(withTail))).map(spoken => [
+      spoken.place,
+      spoken,
+    ]),
   );
   const attempts = script.flatMap(place => {
     const spoken = judged.get(place.index);

@@ -11,7 +11,7 @@ const HABIT_RATES = [0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
 const MAX_GAIN = 3;
 /** The log odds by which a habit must explain the exam better than chance does. */
 const PROOF = 4.5;
-const THIN_DATA_DISCOUNT = 4;
+const THIN_DATA_DISCOUNT = 5;
 
 /** One direction of a contrast that a speaker keeps losing, such as zh said as z. */
 interface Habit {

@@ -39,7 +39,7 @@ type Candidate = Omit<Rival, 'gain'>;
 /** Every initial and final that go together. */
 export const BASES = SPELLINGS.map(spelling => parseSyllable(`${spelling}1`));
 
-function twins(meant: Syllable): Candidate[] {
+export function twins(meant: Syllable): Candidate[] {
   return CONTRASTS.flatMap(contrast => {
     const syllable = twinOf(meant, contrast);
     if (!syllable) return [];

@@ -3,7 +3,7 @@ import { before, describe, it } from 'node:test';
 import type { Mistake, Paper, PaperItem, SectionIndex } from 'core/exam/types';
 import { scoreRecordings, scoreSection } from 'functions/scorer/exam';
 import { loadModel, type Model } from 'functions/scorer/model';
-import { MODEL_FOLDER } from 'tools/scorer/modelFolder';
+import { MODEL_FOLDER } from 'tools/scorer/folders';
 import { parsePaper } from 'tools/scorer/paperFile';
 import { SAMPLE_RATE } from 'tools/voice/format';
 import {
@@ -142,7 +142,7 @@ describe('section 3', () => {
   it('charges added syllables and going back', async () => {
     const parts = read(CLAUSES);
     const stumbling = parts
-      .toSpliced(4, 0, say('qi2 shi2'))
+      .toSpliced(4, 0, say('ju4 shuo1'))
       .toSpliced(1, 0, parts[1]!);
     assert.equal((await mark(3, CLAUSES, stumbling)).score, 29.3);
   });

@@ -43,17 +43,20 @@ it('takes a merged initial or ending for a labelled error, and sandhi for none',
 });
 
 it('reports errors found at 2% false alarms and at the shipped thresholds', () => {
-  const rightLeads = Array.from({ length: 100 }, (_, index) => 5 - index);
+  const outcome = (lead: number) => ({ lead, isFlagged: lead > 0 });
+  const rightlyRead = Array.from({ length: 100 }, (_, index) =>
+    outcome(5 - index),
+  );
   const errors = [-1, 1, 3, 3.5].map(lead => ({
     kind: 'tone' as const,
     expected: 'ma1',
-    lead,
+    ...outcome(lead),
   }));
   const table = detectionTable([
     {
       speaker: 'one',
       section: 2,
-      rightLeads,
+      rightlyRead,
       errors,
       score: 20,
       weakContrasts: [],

@@ -1,19 +1,14 @@
-import { parseArgs } from 'node:util';
 import { seededRandom } from 'core/random';
 import { loadModel } from 'functions/scorer/model';
 import { runCommand } from 'tools/shared/command';
-import { typedPath } from 'tools/shared/paths';
-import { MODEL_FOLDER } from './modelFolder';
+import { MODEL_FOLDER, speechFolderArgument } from './folders';
 import { takesOf } from './speechFolder';
 import { detectionTable, mergerTable, sectionOneTable } from './tables';
 import { timeLongestExam } from './timing';
 import { realErrorsIn, runTrial, type Trial } from './trials';
 
 runCommand(async () => {
-  const [folder, ...extra] = parseArgs({ allowPositionals: true }).positionals;
-  if (!folder || extra.length > 0)
-    throw new Error('Usage: npm run -s score:report -- SPEECH_FOLDER');
-  const takes = [...takesOf(typedPath(folder))];
+  const takes = [...takesOf(speechFolderArgument('score:report'))];
   console.log(await timeLongestExam(MODEL_FOLDER, takes));
 
   const model = await loadModel(MODEL_FOLDER);

@@ -5,7 +5,7 @@ import { scoreSection } from 'functions/scorer/exam';
 import { loadModel } from 'functions/scorer/model';
 import { runCommand } from 'tools/shared/command';
 import { typedPath } from 'tools/shared/paths';
-import { MODEL_FOLDER } from './modelFolder';
+import { MODEL_FOLDER } from './folders';
 import { parsePaper } from './paperFile';
 
 const USAGE =

@@ -12,8 +12,11 @@ const markdown = (heading: Row, rows: Row[]): string =>
     .map(row => `| ${row.join(' | ')} |`)
     .join('\n');
 
-const percentAbove = (leads: readonly number[], threshold: number): string =>
-  `${(100 * mean(leads.map(lead => Number(lead > threshold)))).toFixed(1)}%`;
+const percent = (
+  outcomes: readonly Outcome[],
+  holds: (outcome: Outcome) => boolean,
+): string =>
+  `${((100 * outcomes.filter(holds).length) / outcomes.length).toFixed(1)}%`;
 
 function bySpeaker(trials: readonly Trial[]): [string, Trial[]][] {
   const speakers = new Set(trials.map(({ speaker }) => speaker));
@@ -46,20 +49,18 @@ function detection(
   counts = isToneOrAccent,
   falseAlarms = FALSE_ALARMS.planted,
 ): Row[] {
-  const right = trials.flatMap(({ rightLeads }) => rightLeads);
-  const wrong = trials.flatMap(({ errors }) =>
-    errors.filter(counts).map(({ lead }) => lead),
-  );
+  const right = trials.flatMap(({ rightlyRead }) => rightlyRead);
+  const wrong = trials.flatMap(({ errors }) => errors.filter(counts));
   if (wrong.length === 0) return [];
-  const atFixedRate = `${percentAbove(wrong, thresholdFor(right, falseAlarms))} at ${100 * falseAlarms}%`;
-  return [
-    [
-      name,
-      wrong.length,
-      atFixedRate,
-      `${percentAbove(wrong, 0)} at ${percentAbove(right, 0)}`,
-    ],
-  ];
+  const threshold = thresholdFor(
+    right.map(({ lead }) => lead),
+    falseAlarms,
+  );
+  const atFixedRate = `${percent(wrong, ({ lead }) => lead > threshold)} at ${100 * falseAlarms}%`;
+  const asShipped = [wrong, right].map(outcomes =>
+    percent(outcomes, ({ isFlagged }) => isFlagged),
+  );
+  return [[name, wrong.length, atFixedRate, asShipped.join(' at ')]];
 }
 
 function detectionByKind(name: string, trials: readonly Trial[]): Row[] {
@@ -109,8 +110,8 @@ export function detectionTable(trials: readonly Trial[]): string {
 
 export function sectionOneTable(trials: readonly Trial[]): string {
   const whole = trials.filter(
-    ({ section, rightLeads }) =>
-      section === 1 && rightLeads.length === PAPER_SIZE.characters,
+    ({ section, rightlyRead }) =>
+      section === 1 && rightlyRead.length === PAPER_SIZE.characters,
   );
   return markdown(
     [

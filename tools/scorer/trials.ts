@@ -5,7 +5,8 @@ import { follow, type Reading } from 'functions/scorer/follow';
 import { listen } from 'functions/scorer/listen';
 import { leadOf, type Standard } from 'functions/scorer/mistakes';
 import type { Model } from 'functions/scorer/model';
-import { findHabits } from 'functions/scorer/patterns';
+import { sum } from 'functions/scorer/numbers';
+import { findHabits, type Habits } from 'functions/scorer/patterns';
 import { labelledErrors, plantErrors, type KnownError } from './planting';
 import type { Take } from './speechFolder';
 
@@ -13,14 +14,23 @@ const PLANTINGS = 6;
 
 type Errors = ReadonlyMap<number, KnownError>;
 
-/** How the scorer did on one take. A lead above 0 is a flag at the shipped thresholds. */
+/** What the scorer made of one syllable. */
+export interface Outcome {
+  /** Its strongest rival's lead, judged alone. Moving a threshold along this trades misses for false alarms. */
+  lead: number;
+  /** As shipped, with the speaker's habits taken into account. */
+  isFlagged: boolean;
+}
+
+/** How the scorer did on one take. */
 export interface Trial extends Pick<Take, 'speaker' | 'section'> {
-  /** The leads of the syllables that were read rightly. */
-  rightLeads: number[];
-  errors: (KnownError & { lead: number })[];
+  rightlyRead: Outcome[];
+  errors: (KnownError & Outcome)[];
   score: number;
   weakContrasts: string[];
 }
+
+const SEEMS_SKIPPED: Outcome = { lead: Infinity, isFlagged: true };
 
 export const realErrorsIn = ({ items }: Take): Errors =>
   labelledErrors(
@@ -47,14 +57,24 @@ export async function hearTake(
   };
 }
 
-function leadsOf({ script, attempts }: Reading, standard: Standard): number[] {
-  // A syllable that seems skipped is flagged at every threshold.
-  const leads = script.map(() => Infinity);
-  for (const attempt of attempts)
-    leads[attempt.place.index] = Math.max(
-      ...attempt.rivals.map(rival => leadOf(attempt, rival, standard)),
-    );
-  return leads;
+function outcomesOf(
+  { script, attempts }: Reading,
+  standard: Standard,
+): Outcome[] {
+  const outcomes = script.map(() => SEEMS_SKIPPED);
+  for (const attempt of attempts) {
+    const leadWith = (habits: Habits): number =>
+      Math.max(
+        ...attempt.rivals.map(rival =>
+          leadOf(attempt, rival, { ...standard, habits }),
+        ),
+      );
+    outcomes[attempt.place.index] = {
+      lead: leadWith(new Map()),
+      isFlagged: leadWith(standard.habits) > 0,
+    };
+  }
+  return outcomes;
 }
 
 /** With no `random`, nothing is planted. */
@@ -64,36 +84,35 @@ export async function runTrial(
   random?: Random,
 ): Promise<Trial> {
   const { thresholds } = model;
+  const { speaker, section, items } = take;
   const readAgainst = await hearTake(model, take);
   const realErrors = realErrorsIn(take);
   const reading = await readAgainst(realErrors);
   // Habits come from the reading as it was, so planted errors cannot vouch for each other.
   const standard = { thresholds, habits: findHabits([reading]) };
-  const withLeads = (known: Errors, leads: number[]): Trial['errors'] =>
-    [...known].map(([index, error]) => ({ ...error, lead: leads[index] ?? 0 }));
+  const judged = (known: Errors, outcomes: Outcome[]): Trial['errors'] =>
+    [...known].map(([index, error]) => ({
+      ...error,
+      ...(outcomes[index] ?? SEEMS_SKIPPED),
+    }));
 
-  const leads = leadsOf(reading, standard);
-  const errors = withLeads(realErrors, leads);
+  const outcomes = outcomesOf(reading, standard);
+  const errors = judged(realErrors, outcomes);
+  const syllables = items.flatMap(({ said }) => said);
   for (let planting = 0; random && planting < PLANTINGS; planting++) {
-    const planted = plantErrors(
-      take.items.flatMap(({ said }) => said),
-      random,
-    );
+    const planted = plantErrors(syllables, random);
     errors.push(
-      ...withLeads(planted, leadsOf(await readAgainst(planted), standard)),
+      ...judged(planted, outcomesOf(await readAgainst(planted), standard)),
     );
   }
-  const {
-    scores: [score = 0],
-    weakContrasts,
-  } = markReadings([reading], thresholds);
-  const rightLeads = leads.filter((_, index) => !realErrors.has(index));
+  const { scores, weakContrasts } = markReadings([reading], thresholds);
+  const rightlyRead = outcomes.filter((_, index) => !realErrors.has(index));
   return {
-    speaker: take.speaker,
-    section: take.section,
-    rightLeads,
+    speaker,
+    section,
+    rightlyRead,
     errors,
-    score,
+    score: sum(scores),
     weakContrasts,
   };
 }

@@ -42,6 +42,13 @@ def random_curve(random: Generator, length: int, knots: int, spread: float) -> F
     return np.interp(np.linspace(0, knots - 1, length), range(knots), heights).astype(np.float32)
 
 
+def creak(random: Generator, length: int, centre: float) -> Floats:
+    """Gains that make a syllable weak and ragged around one point, as a voice is at its lowest."""
+    distance = (np.linspace(0, 1, length) - centre) / random.uniform(0.15, 0.4) / centre
+    raggedness = random_curve(random, length, length // 100 + 2, random.uniform(0, 0.9))
+    return np.exp(np.exp(-(distance**2)) * (raggedness - random.uniform(1, 3.2)), dtype=np.float32)
+
+
 def coloured_noise(random: Generator, length: int) -> Floats:
     """Noise of unit power, from white to rumble."""
     spectrum = np.fft.rfft(random.standard_normal(length))

@@ -6,7 +6,7 @@ from typing import NamedTuple
 import numpy as np
 import soxr
 import torch
-from augment import coloured_noise, distraction, random_curve, room_response, shift_pitch
+from augment import coloured_noise, creak, distraction, random_curve, room_response, shift_pitch
 from corpus import NO_SYLLABLE, Clip, Floats, Indexes, Voice
 from features import (
     BLOCK_FRAMES,
@@ -31,6 +31,8 @@ LOW_VOICE = np.log(170)
 LOG_WARPS = np.linspace(-0.2, 0.22, 22)
 # A syllable of running speech can pass for a lone one from this many frames up.
 LONE_FRAMES = 20
+# Where in a syllable the third and fourth tones are lowest, by the tone's index.
+CREAK_CENTRES = {2: (0.5, 0.8), 3: (0.85, 1.0)}
 NOISE_SAMPLES = 2**19
 # Levels are relative, so a recording with nobody in it looks unlike any pause.
 SPEECHLESS_SHARE = 0.008
@@ -107,6 +109,15 @@ class Examples:
     def silence(self, most_frames: int) -> Stretch:
         return pause(np.zeros(self.random.integers(2, most_frames) * HOP, np.float32))
 
+    def weaken_ending(self, stretch: Stretch, sound: Sound) -> Stretch:
+        """Before a pause, a third tone often breaks in the middle and a fourth dies away."""
+        frames = np.flatnonzero(stretch.syllable == stretch.syllable.max())
+        if sound.tone in CREAK_CENTRES and self.random.random() < 0.4:
+            syllable = stretch.samples[frames[0] * HOP : (frames[-1] + 1) * HOP]
+            centre = self.random.uniform(*CREAK_CENTRES[sound.tone])
+            syllable *= creak(self.random, len(syllable), centre)
+        return stretch
+
     def lone_syllables(self, clip: Clip, before: int) -> Iterator[Stretch]:
         """Only three voices read lone syllables, so more are cut from running speech."""
         for position in self.random.permutation(len(clip.pinyin)):
@@ -116,7 +127,7 @@ class Examples:
                 fade = self.random.integers(200, 900)
                 stretch.samples[:80] *= np.linspace(0, 1, 80)
                 stretch.samples[-fade:] *= np.linspace(1, 0, fade)
-                yield stretch
+                yield self.weaken_ending(stretch, clip.sounds[position])
                 yield self.silence(12)
 
     def whole_clip(self, clip: Clip, before: int) -> Iterator[Stretch]:
@@ -126,7 +137,7 @@ class Examples:
         if not before:
             first += self.random.integers(max(1, end - first - FRAMES // 2))
         yield self.silence(60 if self.random.random() < 0.05 else 14)
-        yield excerpt(clip, first, end, before)
+        yield self.weaken_ending(excerpt(clip, first, end, before), clip.sounds[-1])
 
     def arrange(self, voice: int, frames: int, is_cut: bool) -> tuple[Stretch, list[Sound]]:
         clips = self.voices[voice].clips

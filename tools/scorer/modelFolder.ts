@@ -1,3 +1,0 @@
-import { projectPath } from 'tools/shared/paths';
-
-export const MODEL_FOLDER = projectPath('functions/model');
