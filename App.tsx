@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -11,13 +11,21 @@ import { RootNavigator } from 'navigation/RootNavigator';
 import type { Services } from 'services/services';
 import { Launch } from 'src/launch/Launch';
 import { Translations } from 'src/launch/Translations';
-import { createStore } from 'store/createStore';
+import { createStore, type AppStore } from 'store/createStore';
+
+const stores = new WeakMap<Services, AppStore>();
+
+/** Android mounts the app anew when it recreates the activity, and two stores would overwrite each other's saves. */
+function storeFor(services: Services): AppStore {
+  const store = stores.get(services) ?? createStore(services);
+  stores.set(services, store);
+  return store;
+}
 
 export function App({ services }: { services: Services }): ReactElement {
-  const [store] = useState(() => createStore(services));
   return (
     <ServicesContext value={services}>
-      <Provider store={store}>
+      <Provider store={storeFor(services)}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <Theme>
             <Translations>

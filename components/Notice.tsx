@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from 'constants/theme/metrics';
 import { inkOf } from 'constants/theme/palette';
+import { useAnnouncement } from 'hooks/useAnnouncement';
 import { layout } from 'styles/layout';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
@@ -28,6 +29,7 @@ interface Props {
 
 export function Notice({ kind, message, actions = [] }: Props): ReactElement {
   const { tint, icon } = KINDS[kind];
+  useAnnouncement(message);
   return (
     <Card
       tint={tint}

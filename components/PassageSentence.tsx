@@ -28,7 +28,7 @@ export const PassageSentence = memo(function PassageSentence({
     <View>
       <Touchable
         aria-label={characters.map(({ character }) => character).join('')}
-        aria-busy={lit}
+
         onPress={() => onPress(index)}
         style={[
           StyleSheet.absoluteFill,

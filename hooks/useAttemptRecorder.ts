@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { recordAttempt } from 'store/recordings/take';
+import { endTake, recordAttempt } from 'store/recordings/take';
 import { useForeground } from './useForeground';
 import { useMicrophone } from './useMicrophone';
 import { useAppDispatch } from './useStore';
@@ -15,29 +15,33 @@ export function useAttemptRecorder(itemId: string): AttemptRecorder {
   const dispatch = useAppDispatch();
   const microphone = useMicrophone();
   const [status, setStatus] = useState<AttemptRecorder['status']>('idle');
-  const take = useRef<AbortController | null>(null);
+  const wanted = useRef(false);
 
-  const stop = useCallback(() => take.current?.abort(), []);
+  const stop = useCallback(() => {
+    wanted.current = false;
+    void dispatch(endTake());
+  }, [dispatch]);
   useFocusEffect(useCallback(() => stop, [stop]));
   // The permission dialog also takes the app from the front, before the take has begun.
   useForeground(inFront => !inFront && status === 'recording' && stop());
 
   const record = async (): Promise<void> => {
-    const { signal } = (take.current = new AbortController());
-    try {
-      if (!(await microphone.request())) return;
-      setStatus('recording');
-      await dispatch(recordAttempt(itemId, signal));
-      setStatus('idle');
-    } catch {
-      setStatus('failed');
-    } finally {
-      take.current = null;
-    }
+    if (!(await microphone.request()) || !wanted.current) return;
+    setStatus('recording');
+    await dispatch(recordAttempt(itemId));
+    setStatus('idle');
   };
 
-  return {
-    status: microphone.denied ? 'denied' : status,
-    toggle: () => (take.current ? stop() : void record()),
+  const toggle = (): void => {
+    if (wanted.current) {
+      stop();
+      return;
+    }
+    wanted.current = true;
+    record()
+      .catch(() => setStatus('failed'))
+      .finally(() => (wanted.current = false));
   };
+
+  return { status: microphone.denied ? 'denied' : status, toggle };
 }

@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import type { AudioSource, PlayOptions } from 'services/player';
+import { endTake } from 'store/recordings/take';
 import { useServices } from './useServices';
+import { useAppDispatch } from './useStore';
 
 export type Track = AudioSource & PlayOptions;
 
@@ -15,6 +17,7 @@ export interface Playback {
 /** One control's use of the player. Its sound stops when its screen is left. */
 export function usePlayback(): Playback {
   const { player } = useServices();
+  const dispatch = useAppDispatch();
   const [status, setStatus] = useState<Playback['status']>('idle');
   const current = useRef<symbol | null>(null);
 
@@ -22,6 +25,9 @@ export function usePlayback(): Playback {
     (tracks: readonly Track[]) => {
       const run = Symbol();
       const playInTurn = async (): Promise<void> => {
+        // On iOS, playing would cut off a recording.
+        await dispatch(endTake());
+        if (current.current !== run) return;
         for (const { kind, name, ...options } of tracks) {
           if ((await player.play({ kind, name }, options)) === 'stopped')
             return;
@@ -39,11 +45,14 @@ export function usePlayback(): Playback {
         () => settle('failed'),
       );
     },
-    [player],
+    [dispatch, player],
   );
 
   const stop = useCallback(() => {
-    if (current.current) player.stop();
+    if (!current.current) return;
+    current.current = null;
+    setStatus('idle');
+    player.stop();
   }, [player]);
 
   useFocusEffect(useCallback(() => stop, [stop]));

@@ -21,7 +21,7 @@ import { AboutScreen } from 'src/settings/AboutScreen';
 import { StudyScreen } from 'src/study/StudyScreen';
 import { selectPlan } from 'store/progress/selectors';
 import { BackButton } from './BackButton';
-import { guardScreen } from './guardScreen';
+import { screenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -65,7 +65,7 @@ export function RootNavigator(): ReactElement {
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
     >
-      <Root.Navigator screenLayout={guardScreen} screenOptions={WITH_HEADER}>
+      <Root.Navigator screenLayout={screenLayout} screenOptions={WITH_HEADER}>
         {hasPlan ? (
           <>
             <Root.Screen

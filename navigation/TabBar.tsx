@@ -7,7 +7,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { IconBadge } from 'components/IconBadge';
 import { Row } from 'components/Stack';
 import { Text } from 'components/Text';
@@ -24,6 +24,9 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Progress: ChartColumn,
   Settings,
 };
+
+/** iOS has no trait for a tab, and would not announce one as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({
   state,
@@ -50,7 +53,7 @@ export function TabBar({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={active}
             onPress={() => navigation.navigate(name)}
             style={[layout.fill, layout.center]}

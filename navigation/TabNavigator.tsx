@@ -5,7 +5,7 @@ import { LibraryScreen } from 'src/library/LibraryScreen';
 import { ProgressScreen } from 'src/progress/ProgressScreen';
 import { SettingsScreen } from 'src/settings/SettingsScreen';
 import { TodayScreen } from 'src/today/TodayScreen';
-import { guardScreen } from './guardScreen';
+import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './types';
 
@@ -15,7 +15,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={props => <TabBar {...props} />}
-      screenLayout={guardScreen}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />

@@ -12,7 +12,11 @@ export function useLifecycle(ready: boolean): void {
   const dispatch = useAppDispatch();
   const reminderText = useReminderText();
 
-  useEffect(() => void dispatch(launch()), [dispatch]);
+  useEffect(() => {
+    // After a remount the store is open already, and last heard that the app had left.
+    dispatch(setForeground(true));
+    void dispatch(launch());
+  }, [dispatch]);
 
   useEffect(() => {
     if (ready) void dispatch(syncReminder(reminderText));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CategoryTile, TileGrid } from 'components/CategoryTile';
@@ -7,7 +7,7 @@ import { CATEGORIES } from 'core/bank/types';
 import type { PlanPreview } from 'core/plan/preview';
 import type { FieldProps } from './field';
 
-export function CategoriesField({
+export const CategoriesField = memo(function CategoriesField({
   control,
   counts,
 }: FieldProps & Pick<PlanPreview, 'counts'>): ReactElement {
@@ -49,4 +49,4 @@ export function CategoriesField({
       </TileGrid>
     </>
   );
-}
+});

@@ -6,6 +6,7 @@ import { IconButton } from 'components/IconButton';
 import { Row } from 'components/Stack';
 import { Text } from 'components/Text';
 import { TARGET_DAYS } from 'core/plan/plan';
+import { useAnnouncement } from 'hooks/useAnnouncement';
 import { useInterval } from 'hooks/useInterval';
 import { layout } from 'styles/layout';
 
@@ -22,6 +23,8 @@ interface Props {
 /** Steps by one day, and keeps stepping while a button is held. */
 export function Stepper({ days, onChange }: Props): ReactElement {
   const { t } = useTranslation(['plan', 'common']);
+  const shown = t('common:days', { count: days });
+  useAnnouncement(shown);
   const [held, setHeld] = useState<Direction | null>(null);
   const canStep = (direction: Direction): boolean =>
     direction < 0 ? days > TARGET_DAYS.least : days < TARGET_DAYS.most;
@@ -54,7 +57,7 @@ export function Stepper({ days, onChange }: Props): ReactElement {
         aria-live="polite"
         style={layout.fill}
       >
-        {t('common:days', { count: days })}
+        {shown}
       </Text>
       {button(1)}
     </Row>

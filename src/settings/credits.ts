@@ -62,7 +62,7 @@ export const CREDITS: Record<
   ],
   software: [
     {
-      work: 'React, React Native, React Navigation, Redux Toolkit, UI Kitten, Expo, FlashList, Nitro Sound, React Hook Form, i18next, Day.js, Valibot, uuid, pure-rand, Async Storage, NetInfo, Slider, DateTimePicker, SVG, Screens, Safe Area Context, Permissions, Localize, BootSplash',
+      work: 'React, React Native, React Navigation, Redux Toolkit, UI Kitten, Expo, FlashList, Nitro Sound, React Hook Form, i18next, Day.js, Valibot, uuid, pure-rand, Async Storage, NetInfo, Slider, DateTimePicker, SVG, Screens, Safe Area Context, Permissions, Localize, BootSplash, URL Polyfill',
       licence: 'MIT',
     },
     { work: 'Firebase JavaScript SDK, Notifee', licence: 'Apache-2.0' },

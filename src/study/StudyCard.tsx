@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from 'components/Button';
 import { Card } from 'components/Card';
+import { Deferred } from 'components/Deferred';
 import { Icon } from 'components/Icon';
 import { ItemFace } from 'components/ItemFace';
 import { ItemGuide } from 'components/ItemGuide';
@@ -59,10 +60,10 @@ export function StudyCard({ item, kind }: Props): ReactElement {
         <ListenAndRecord item={item} />
       </Card>
       {revealed ? (
-        <>
+        <Deferred>
           <ItemGuide item={item} />
           <MemoryCard itemId={item.id} />
-        </>
+        </Deferred>
       ) : (
         <Stack gap="xs" style={[layout.grow, layout.center]}>
           <Icon icon={Speech} color="muted" size={28} />

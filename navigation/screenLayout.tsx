@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { CrashBoundary } from 'components/CrashBoundary';
+import { Deferred } from 'components/Deferred';
 
 function Guard({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
@@ -15,7 +16,9 @@ function Guard({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** A navigator's `screenLayout`: a crash in one screen leaves the others working. */
-export const guardScreen = ({ children }: PropsWithChildren): ReactElement => (
-  <Guard>{children}</Guard>
+/** A screen starts to open before it is drawn, and a crash in it leaves the others working. */
+export const screenLayout = ({ children }: PropsWithChildren): ReactElement => (
+  <Guard>
+    <Deferred>{children}</Deferred>
+  </Guard>
 );
