@@ -4,6 +4,7 @@ import { toMarked } from 'core/pinyin/marks';
 import { expect } from './support/app';
 import {
   readItems,
+  readPaper,
   SCORING_URL,
   test,
   type Candidate,
