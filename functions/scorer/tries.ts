@@ -6,13 +6,20 @@ const UNLIKE = 0.55;
 /** Below this share of the usual length, an unlike utterance is only a trace of its neighbours. */
 const SLIVER = 0.35;
 const RUN_SYLLABLES = 10;
-/** The mean misfit of some other text. A run gets less doubt in a recording that is off as a whole. */
-const OFF_TEXT = { recording: 0.42, run: 0.5, runInOffRecording: 0.28 };
+/** The most that a reading of the right text misfits on average. */
+const ON_TEXT = { recording: 0.42, betterHalf: 0.1, run: 0.25 };
 
 export interface Stumbles {
   addedSyllables: number;
   timesBack: number;
 }
+
+const meanOfBetterHalf = (misfits: readonly number[]): number =>
+  mean(
+    misfits
+      .toSorted((first, second) => first - second)
+      .slice(0, Math.ceil(misfits.length / 2)),
+  );
 
 /**
  * Alignment always finds some path, and can pick chance likenesses out of any speech by jumping about.
@@ -24,14 +31,15 @@ function onText(utterances: readonly Utterance[]): Utterance[] {
     const due = previous ? previous.place + Number(!previous.isAdded) : 0;
     return misfit + (place === due ? 0 : UNLIKE);
   });
-  const limit =
-    mean(strain) < OFF_TEXT.recording
-      ? OFF_TEXT.run
-      : OFF_TEXT.runInOffRecording;
+  const isOnText =
+    mean(strain) < ON_TEXT.recording ||
+    meanOfBetterHalf(strain) < ON_TEXT.betterHalf;
+  // A run may be half misread, unless the recording as a whole is of something else.
+  const average = isOnText ? meanOfBetterHalf : mean;
   const run = Math.min(RUN_SYLLABLES, utterances.length);
   const fitsFrom = (first: number): boolean => {
     const start = Math.max(0, Math.min(first, utterances.length - run));
-    return mean(strain.slice(start, start + run)) < limit;
+    return average(strain.slice(start, start + run)) < ON_TEXT.run;
   };
   return utterances.filter(
     (_, index) => fitsFrom(index) || fitsFrom(index - run + 1),

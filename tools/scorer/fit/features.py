@@ -17,6 +17,8 @@ SPECTRUM_HERTZ = torch.linspace(0, SAMPLE_RATE / 2, 257)
 SPEECH_LEVEL = 0.085
 # A frame counts as speech down to this share of the speech level.
 SPEECH_FLOOR = 0.15
+# This many of the loudest frames, or a tenth of a short recording, may be knocks and coughs.
+BANG_FRAMES = 150
 
 DECIMATION = 5
 PITCH_RATE = SAMPLE_RATE // DECIMATION
@@ -41,7 +43,7 @@ class Measures(NamedTuple):
 def fourier_kernels(hertz: Tensor, width: int, rate: int) -> Tensor:
     phase = 2 * math.pi * hertz[:, None] * torch.arange(width) / rate
     window = torch.hann_window(width, periodic=False)
-    return (torch.cat([phase.cos(), phase.sin()]) * window)[:, None]
+    return (torch.cat([phase.cos(), phase.sin()]) * window).T.contiguous()
 
 
 def mel_filters(warp: float = 1.0) -> Tensor:
@@ -93,13 +95,20 @@ def amplitudes(samples: Tensor) -> Tensor:
 def speech_level(samples: Tensor) -> Tensor:
     """The amplitude of the loud frames. Neither long pauses nor a few bangs move it much."""
     amplitude = amplitudes(samples)
+    loudest = functional.pad(amplitude, (0, BANG_FRAMES)).topk(BANG_FRAMES + 1).values
+    bang_frames = (torch.ones_like(amplitude).sum() / 10).clamp(max=BANG_FRAMES).long()
+    amplitude = amplitude.minimum(2 * loudest.gather(0, bang_frames[None]))
     return ((amplitude * amplitude.log()).sum() / amplitude.sum()).exp()
 
 
 def power_spectra(samples: Tensor, kernels: Tensor, width: int, hop: int) -> Tensor:
-    parts = functional.conv1d(samples[None, None], kernels, stride=hop, padding=(width - hop) // 2)
-    real, imaginary = (parts[0] * parts[0]).chunk(2)
-    return (real + imaginary).T
+    """Frames are cut by slicing, since a strided convolution is slow in WebAssembly."""
+    later_hops, lead = math.ceil(width / hop) - 1, (width - hop) // 2
+    hops = functional.pad(samples, (lead, later_hops * hop - lead)).reshape(-1, hop)
+    shifted = [hops[shift : shift - later_hops or None] for shift in range(later_hops + 1)]
+    parts = torch.cat(shifted, 1)[:, :width] @ kernels
+    real, imaginary = (parts * parts).chunk(2, 1)
+    return real + imaginary
 
 
 def neighbour_support(likelihood: Tensor, shift: int) -> Tensor:
