@@ -16,6 +16,8 @@ const SHORTEST_TAKE_MS = 1_000;
 
 type PhaseNamed<Name extends Phase['name']> = Extract<Phase, { name: Name }>;
 
+const isKept = (take: Take): boolean => take.ms >= SHORTEST_TAKE_MS;
+
 const takesOf = (room: Room, section: SectionIndex): Take[] =>
   room.takes.filter(take => take.section === section);
 
@@ -134,13 +136,14 @@ function whileClosing(
   event: RoomEvent,
   now: Instant,
 ): Room {
-  if (event.type === 'recorderFailed')
-    return paused(restarted(room), { cause: 'recordingLost', ...now });
-  if (event.type !== 'recorderClosed') return room;
-
+  if (event.type !== 'recorderClosed' && event.type !== 'recorderFailed')
+    return room;
   const { take, endsSection, pause } = phase;
-  const takes =
-    take.ms >= SHORTEST_TAKE_MS ? [...room.takes, take] : room.takes;
+  // Android fails to close a recording that has no sound yet, which loses nothing.
+  if (event.type === 'recorderFailed' && isKept(take))
+    return paused(restarted(room), { cause: 'recordingLost', ...now });
+
+  const takes = isKept(take) ? [...room.takes, take] : room.takes;
   const section = endsSection
     ? SECTION_INDEXES.find(index => index > room.section)
     : room.section;
@@ -189,7 +192,8 @@ export function afterRelaunch(room: Room, wall: number): Room {
   const { phase } = room;
   if (phase.name === 'paused')
     return paused(room, { ...phase.pause, monotonic: null });
-  return phase.name === 'recording' || phase.name === 'closing'
+  return phase.name === 'recording' ||
+    (phase.name === 'closing' && isKept(phase.take))
     ? paused(restarted(room), { cause: 'recordingLost', wall, monotonic: null })
     : paused(room, { cause: 'away', wall, monotonic: null });
 }

@@ -228,6 +228,27 @@ test.each([
   },
 );
 
+test.each([
+  ['the app is killed', (sitting: Sitting) => sitting.relaunch()],
+  [
+    'the recorder cannot close it',
+    (sitting: Sitting) => sitting.tellOnly({ type: 'recorderFailed' }),
+  ],
+])(
+  'a recording paused in its first second costs no earlier one when %s',
+  (_, cutOff) => {
+    const sitting = cutOff(
+      calledInSection3()
+        .tell({ type: 'resume' })
+        .wait(3)
+        .wait(0.2)
+        .tellOnly(CALL),
+    );
+    expect([sitting.place, sitting.leftSec]).toEqual(['3 paused', 140]);
+    expect(filesIn(sitting.room)).toEqual(['take1', 'take2', 'take3']);
+  },
+);
+
 test('whatever happens, no finished section changes and none passes its limit', () => {
   const events: RoomEvent[] = [
     ...(
