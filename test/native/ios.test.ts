@@ -52,6 +52,12 @@ it('refers only to objects that the project has, and to nothing of the template'
   expect(text).not.toMatch(/HelloWorld|org\.reactjs/);
 });
 
+it("moves a release's debug tables to a source map, as the size check assumes", () => {
+  expect(project.getBuildProperty('SOURCEMAP_FILE', 'Release')).toContain(
+    'main.jsbundle.map',
+  );
+});
+
 it('has the set-up that the libraries need', () => {
   expect(read('ios/Podfile')).toContain('use_expo_modules!');
   expect(read('ios/Podfile')).toContain("setup_permissions(['Microphone'])");

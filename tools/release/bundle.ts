@@ -5,8 +5,8 @@ import { run, type Platform } from './run';
 
 const OUTPUT = projectPath('build/release');
 const HERMES_COMPILER = `hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
-/** Gradle moves the debug tables out to a source map, and Xcode leaves them in. */
-const HERMES_FLAGS = { android: ['-output-source-map'], ios: [] };
+/** Both release builds ask for a source map, which moves the debug tables out of the bytecode. */
+const HERMES_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 
 export interface Bundle {
   /** Every file in it, from the project's root. */
@@ -32,14 +32,7 @@ export async function buildBundle(
     `--sourcemap-output=${script}.map`,
     ...metroArgs,
   ]);
-  await run(HERMES_COMPILER, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    ...HERMES_FLAGS[platform],
-    `-out=${bytecode}`,
-    script,
-  ]);
+  await run(HERMES_COMPILER, [...HERMES_FLAGS, `-out=${bytecode}`, script]);
   const map = JSON.parse(await readFile(`${script}.map`, 'utf8')) as {
     sources: string[];
   };
