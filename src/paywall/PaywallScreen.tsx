@@ -84,6 +84,9 @@ export function PaywallScreen({
           message={t(setback)}
         />
       )}
+      <Text variant="note" color="muted" center>
+        {t(`deal.${deal}.terms`, terms)}
+      </Text>
       {/* Nothing is sold until it is known whether scoring can be reached. */}
       <Button
         label={t(`deal.${deal}.action`, terms)}
@@ -118,9 +121,6 @@ export function PaywallScreen({
           />
         ))}
       </Stack>
-      <Text variant="note" color="muted">
-        {t(`deal.${deal}.terms`, terms)}
-      </Text>
       <Benefits />
     </Screen>
   );

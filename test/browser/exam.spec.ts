@@ -18,7 +18,7 @@ const CHARACTERS_READ = 12;
 /** Set WHOLE_EXAM to read the graded mock into the microphone from first to last. */
 const { WHOLE_EXAM } = process.env;
 
-test('one card buys one graded mock, and neither a relaunch nor a reinstall brings it back', async ({
+test('acceptance 6: one card buys one graded mock, and neither a relaunch nor a reinstall brings it back', async ({
   candidate,
   phone,
   page,
@@ -54,7 +54,7 @@ test('one card buys one graded mock, and neither a relaunch nor a reinstall brin
   ).toBeVisible();
 });
 
-test('with the scorer unreachable the exam fails, keeps its card and offers Retry', async ({
+test('acceptance 7: with the scorer unreachable the exam fails, keeps its card and offers Retry', async ({
   candidate,
   phone,
   page,
@@ -79,7 +79,7 @@ test('with the scorer unreachable the exam fails, keeps its card and offers Retr
   await expect(phone.button('Start the check')).toBeVisible();
 });
 
-test('after 150 s of section 2 the recording stops and section 3 prepares', async ({
+test('acceptance 8: after 150 s of section 2 the recording stops and section 3 prepares', async ({
   candidate,
   phone,
   page,

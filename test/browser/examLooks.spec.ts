@@ -51,7 +51,7 @@ for (const look of looks) {
   test.describe(nameOf(look), () => {
     test.use(look);
 
-    test('87.4 shows 2A, and the exam screens pass axe and have thumb-sized targets', async ({
+    test('acceptance 9: 87.4 shows 2A, and the exam screens pass axe and have thumb-sized targets', async ({
       candidate,
       phone,
       page,

@@ -1,7 +1,7 @@
 import { DAY, expect } from './support/app';
 import { test } from './support/candidate';
 
-test('Begin opens the Paywall for a free user, and only a finished purchase returns from it', async ({
+test('acceptance 5: Begin opens the Paywall for a free user, and only a finished purchase returns from it', async ({
   candidate,
   phone,
   page,
@@ -26,7 +26,7 @@ test('Begin opens the Paywall for a free user, and only a finished purchase retu
   await expect(phone.text('1 exam card')).toBeVisible();
 });
 
-test('after a reinstall, Restore brings back a yearly membership', async ({
+test('acceptance 12: after a reinstall, Restore brings back a yearly membership', async ({
   candidate,
   phone,
 }) => {
