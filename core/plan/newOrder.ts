@@ -30,7 +30,7 @@ function merge(lines: readonly Line[], limit: number): Line {
   return { head, length: lines.reduce((sum, line) => sum + line.length, 0) };
 }
 
-/** The first items that the plan has still to introduce: a mix of its categories, weak sounds first. */
+/** The first items that the plan has still to introduce: the sounds, then vocabulary, with passages spread through both. */
 export function nextNewItems(
   survey: Survey,
   scope: Scope,
@@ -54,6 +54,9 @@ export function nextNewItems(
   };
   const sounds = merge([line('initial'), line('final'), line('tone')], limit);
   const vocabulary = merge([line('mono'), line('multi')], limit);
-  return merge([merge([sounds, vocabulary], limit), line('passage')], limit)
-    .head;
+  const cards = {
+    head: [...sounds.head, ...vocabulary.head],
+    length: sounds.length + vocabulary.length,
+  };
+  return merge([cards, line('passage')], limit).head;
 }

@@ -12,6 +12,7 @@ import { LEVEL_TINTS } from 'constants/looks';
 import { RADIUS, SPACE } from 'constants/theme/metrics';
 import { groundOf, inkOf } from 'constants/theme/palette';
 import type { Sound } from 'core/bank/types';
+import { toMarkedText } from 'core/pinyin/marks';
 import { levelOf } from 'core/schedule/reviewState';
 import { useColors } from 'hooks/useColors';
 import { useItemAccess } from 'hooks/useItemAccess';
@@ -21,11 +22,14 @@ function Cell({ sound }: { sound: Sound }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { state, open } = useItemAccess(sound);
+  const pinyin = sound.category === 'tone' ? toMarkedText(sound.spoken) : null;
   const level = state && levelOf(state);
   const tint = level && LEVEL_TINTS[level];
   return (
     <Touchable
-      aria-label={`${sound.text}, ${t(`level.${level ?? 'new'}`)}`}
+      aria-label={[sound.text, pinyin, t(`level.${level ?? 'new'}`)]
+        .filter(Boolean)
+        .join(', ')}
       onPress={open}
       style={[
         styles.cell,
@@ -35,6 +39,11 @@ function Cell({ sound }: { sound: Sound }): ReactElement {
       <StudyText size={24} color={tint ? inkOf(tint) : 'text'} center>
         {sound.text}
       </StudyText>
+      {pinyin !== null && (
+        <StudyText size={14} color="muted" center>
+          {pinyin}
+        </StudyText>
+      )}
     </Touchable>
   );
 }

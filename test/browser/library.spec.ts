@@ -96,7 +96,7 @@ test('search finds pinyin however it is typed, and an item shows and plays its t
 }) => {
   const search = page.getByRole('textbox', { name: 'Character or pinyin' });
   for (const typed of ['lǜ', 'lv4', 'LV', 'lu:', '绿']) {
-    await search.fill('<b>?');
+    await search.fill('qqq(');
     await expect(phone.text('Nothing found')).toBeVisible();
     await search.fill(typed);
     await expect(phone.button(/ l[ǘǚǜ] New$/).first()).toBeVisible();

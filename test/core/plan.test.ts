@@ -35,6 +35,11 @@ describe('making a plan', () => {
     });
   });
 
+  test('teaches every sound before the first character', () => {
+    const { newIds } = dayPlan(planned(bank, { days: 5 }));
+    expect(newIds.findIndex(id => id.startsWith('mono'))).toBe(39 + 25);
+  });
+
   test.each([
     { categories: [] },
     { days: 2 },

@@ -60,7 +60,10 @@ test('a learner who misses nothing has no weak sound, and meets no toned syllabl
 });
 
 test('a home region aims the first day, but is no evidence', () => {
-  const device = planned(bank, { region: 'fujian' });
+  const device = planned(bank, {
+    categories: ['mono', 'multi'],
+    region: 'fujian',
+  });
   expect(aimAt(device, 'f/h', 'n/l', 'ü/i')).toBeGreaterThanOrEqual(0.8);
   expect(named(device)).toEqual([]);
 });
