@@ -7,3 +7,9 @@ export const FIREBASE_CONFIG = {
   projectId: '',
   scoringUrl: '',
 };
+
+/** The publisher's legal pages, which app stores require on a screen that sells. A blank one is not shown. */
+export const LEGAL_URLS = {
+  terms: '',
+  privacy: '',
+};

@@ -15,6 +15,7 @@ import type { ProductId } from 'services/billing';
 import { selectIsMember } from 'store/entitlement/selectors';
 import { Benefits } from './Benefits';
 import { Headline } from './Headline';
+import { LegalLinks } from './LegalLinks';
 import { Offer } from './Offer';
 import { useShop } from './useShop';
 
@@ -122,6 +123,7 @@ export function PaywallScreen({
         ))}
       </Stack>
       <Benefits />
+      <LegalLinks />
     </Screen>
   );
 }
