@@ -5,7 +5,7 @@ import { useColors } from 'hooks/useColors';
 import { ChartLabel } from './ChartLabel';
 import { Row, Stack } from './Stack';
 
-export interface DayBar {
+interface DayBar {
   /** Written under the bar. */
   tick: string;
   /** The day and its value in full, for a screen reader. */

@@ -21,7 +21,7 @@ interface Sending {
   now: number;
 }
 
-export interface Claim extends Sending {
+interface Claim extends Sending {
   purchase: VerifiedPurchase;
 }
 

@@ -4,7 +4,7 @@ import { NEUTRAL_TONE } from 'core/pinyin/sounds';
 import { parseSyllable, type Syllable } from 'core/pinyin/syllable';
 import type { Bank, Character, Reading, Word } from './types';
 
-export interface Trap {
+interface Trap {
   contrast: Contrast;
   /** The syllable at risk, or its whole word where it cannot be said on its own. */
   right: Pick<Reading, 'text' | 'spoken'>;

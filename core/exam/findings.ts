@@ -24,7 +24,7 @@ export interface Finding extends Mistake {
   itemId: string | undefined;
 }
 
-export interface Loss {
+interface Loss {
   cause: Cause;
   count: number;
   marks: number;

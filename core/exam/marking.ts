@@ -2,11 +2,11 @@ import { SECTIONS } from './sections';
 import type { ExamResult, Mistake, SectionIndex } from './types';
 
 /** Best first. */
-export const GRADES = ['1A', '1B', '2A', '2B', '3A', '3B'] as const;
+const GRADES = ['1A', '1B', '2A', '2B', '3A', '3B'] as const;
 
-export type Grade = (typeof GRADES)[number];
+type Grade = (typeof GRADES)[number];
 
-export const PASS_MARKS: Readonly<Record<Grade, number>> = {
+const PASS_MARKS: Readonly<Record<Grade, number>> = {
   '1A': 97,
   '1B': 92,
   '2A': 87,

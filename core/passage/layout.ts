@@ -15,7 +15,7 @@ export interface Sentence {
   characters: PassageCharacter[];
 }
 
-export type Paragraph = Sentence[];
+type Paragraph = Sentence[];
 
 type Text = Pick<Reading, 'text' | 'syllables'>;
 

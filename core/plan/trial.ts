@@ -21,7 +21,7 @@ export interface Workload extends Stock {
   usedToday: number;
 }
 
-export interface TrialDay {
+interface TrialDay {
   newCount: number;
   newSec: number;
   reviewSec: number;

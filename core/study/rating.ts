@@ -18,7 +18,7 @@ export interface Answer {
 }
 
 /** Everything that one rating rewrites. */
-export interface Rated {
+interface Rated {
   state: ReviewState;
   day: DayPlan;
   profile: Pick<Profile, 'contrasts' | 'pace'>;

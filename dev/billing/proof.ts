@@ -10,7 +10,7 @@ const receiptSchema = v.variant('source', [
 ]);
 const proofSchema = v.pipe(v.string(), v.parseJson(), receiptSchema);
 
-export type Receipt = v.InferOutput<typeof receiptSchema>;
+type Receipt = v.InferOutput<typeof receiptSchema>;
 
 /** The local store charges nothing, so its proof is a plain receipt that anyone could write. */
 export const writeProof = (receipt: Receipt): string => JSON.stringify(receipt);

@@ -1,7 +1,7 @@
 import type { BillingMode } from 'dev/billing/localBilling';
 
 /** What the panel beside the phone pretends. It is kept where both pages can read it. */
-export interface Simulation {
+interface Simulation {
   clockOffsetMs: number;
   offline: boolean;
   billingMode: BillingMode;

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 
-export interface FirebaseConfig {
+interface FirebaseConfig {
   apiKey: string;
   projectId: string;
   /** The address of the `scoreExam` function. */

@@ -1,4 +1,4 @@
-export interface Credit {
+interface Credit {
   /** The work and its makers, as they name themselves. */
   work: string;
   licence: keyof typeof LICENCE_URLS;

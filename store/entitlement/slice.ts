@@ -5,7 +5,7 @@ import type { Entitlement } from 'core/entitlement/types';
 import type { SavedFields } from 'store/saving/fields';
 
 /** What the app store last said that she owns. */
-export interface EntitlementState extends Entitlement {
+interface EntitlementState extends Entitlement {
   /** The latest cards to pay for an exam. The app store goes on listing one until it can be told. */
   spentCardIds: string[];
 }

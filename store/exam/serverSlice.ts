@@ -8,7 +8,7 @@ import type { SavedFields } from 'store/saving/fields';
 export type Reach = 'checking' | 'reachable' | 'unreachable';
 
 /** How things stand with the scoring server, which is sent one request at a time. */
-export interface ServerState {
+interface ServerState {
   reach: Reach;
   request: { kind: 'score'; examId: string } | { kind: 'deleteResults' } | null;
   /** Set while requests get no answer. `retryAt` is monotonic. */

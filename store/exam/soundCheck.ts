@@ -4,7 +4,7 @@ import type { RecordingListener } from 'services/recorder';
 import { filesTrashed } from 'store/recordings/slice';
 import type { AppThunk } from 'store/types';
 
-export interface SoundCheck {
+interface SoundCheck {
   verdict: SoundVerdict;
   /** It can be played until the trash is next emptied. */
   file: string;

@@ -16,7 +16,7 @@ const Attempt = v.object({
 
 export type Attempt = v.InferOutput<typeof Attempt>;
 
-export interface RecordingsState {
+interface RecordingsState {
   attempts: Record<string, Attempt>;
   /** Files that nothing refers to any more. The list is saved, so that being killed leaves none behind. */
   trash: string[];

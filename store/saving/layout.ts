@@ -18,7 +18,7 @@ const LAYOUT: { [Slice in keyof RootState]?: SavedFields<RootState[Slice]> } = {
   settings: settingsFields,
 };
 
-export interface Field {
+interface Field {
   slice: keyof RootState;
   name: string;
   /** `slice/name`. */

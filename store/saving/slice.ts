@@ -13,7 +13,7 @@ const DamagedRow = v.object({
 export type LoadStatus =
   'unopened' | 'loading' | 'ready' | 'loadFailed' | 'newerFormat';
 
-export interface SavingState {
+interface SavingState {
   status: LoadStatus;
   /** The latest write failed, so some of the state is only in memory. */
   saveFailed: boolean;

@@ -3,7 +3,7 @@ import type { Reminder } from 'services/reminders';
 import type { AppThunk } from 'store/types';
 import { reminderChanged } from './slice';
 
-export type ReminderText = Pick<Reminder, 'title' | 'body'>;
+type ReminderText = Pick<Reminder, 'title' | 'body'>;
 
 const DENIED = reminderChanged({
   reminderTime: null,

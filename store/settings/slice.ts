@@ -6,21 +6,21 @@ export const LANGUAGE_CHOICES = ['system', 'zh', 'en'] as const;
 export const PLAYBACK_RATES = [0.75, 1, 1.25] as const;
 const REMINDER_PROBLEMS = ['denied', 'failed'] as const;
 
-export interface Preferences {
+interface Preferences {
   language: (typeof LANGUAGE_CHOICES)[number];
   playbackRate: (typeof PLAYBACK_RATES)[number];
   /** Whether a passage opens with its pinyin showing. */
   pinyinDefault: boolean;
 }
 
-export interface ReminderSetting {
+interface ReminderSetting {
   /** `HH:mm` on the local clock, or null for no reminder. */
   reminderTime: string | null;
   /** Why the reminder that was asked for will not show. */
   reminderProblem: (typeof REMINDER_PROBLEMS)[number] | null;
 }
 
-export type Settings = Preferences & ReminderSetting;
+type Settings = Preferences & ReminderSetting;
 
 export const settingsFields: SavedFields<Settings> = {
   language: { row: v.picklist(LANGUAGE_CHOICES) },

@@ -14,7 +14,7 @@ import type { ProgressState } from 'store/progress/state';
 import { restarted, switched, type Stopwatch } from './stopwatch';
 
 /** The open session. It is never saved: all that must last is in the day's plan. */
-export interface Sitting {
+interface Sitting {
   session: Session;
   undo: Turn | null;
   /** Counts the session's steps, which tells a card from its own return. */

@@ -1,7 +1,7 @@
 import type { Bank } from 'core/bank/types';
 import type { Syllabus } from './syllabus';
 
-export interface Measures {
+interface Measures {
   /** Each card whose reading the tables do not list, with the readings that they do. */
   disagreements: string[];
   wordsInTables: number;

@@ -19,7 +19,7 @@ export const DIFFERENCES = [
   'erhua',
 ] as const;
 
-export type Difference = (typeof DIFFERENCES)[number];
+type Difference = (typeof DIFFERENCES)[number];
 
 /** A reference writes how these change with their neighbours, which dictionary tones do not. */
 const CHANGING = /[一不啊]/;

@@ -39,7 +39,7 @@ export const AMBITIONS: readonly Ambition[] = [
   },
 ];
 
-export interface Extension {
+interface Extension {
   /** The days that Extend gave. */
   target: number;
   held: boolean;

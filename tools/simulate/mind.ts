@@ -11,7 +11,7 @@ interface Trace {
   atMs: number;
 }
 
-export interface Attempt {
+interface Attempt {
   /** She said it wrong and knows it. An error that she does not hear is rated as a success. */
   noticedError: boolean;
   seconds: number;

@@ -25,7 +25,7 @@ export interface Script {
   passages: readonly { clip: string; sentences: Phrase[][] }[];
 }
 
-export interface Changes {
+interface Changes {
   rendered: string[];
   removed: string[];
 }

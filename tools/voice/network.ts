@@ -8,7 +8,7 @@ interface Layer {
 }
 
 /** Fully connected layers with a rectifier between them. */
-export type Network = readonly [Layer, ...Layer[]];
+type Network = readonly [Layer, ...Layer[]];
 
 /** Reads what write_network in fit/fit_voice.py wrote. */
 export function readNetwork(name: string): Network {

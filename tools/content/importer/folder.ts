@@ -27,7 +27,7 @@ export const importedClipName = (
 
 export type AddClip = (name: string, mp3: Buffer) => Promise<void>;
 
-export interface Import {
+interface Import {
   content: ImportedContent;
   proofreading: string;
 }

@@ -20,7 +20,7 @@ import {
 import { proofreadingList } from './proofreading';
 import { findRecordings } from './recordings';
 
-export interface ImportRequest {
+interface ImportRequest {
   passages: readonly AnnotatedPassage[];
   folder: string;
   recordingsFolder?: string;

@@ -47,7 +47,7 @@ function candidateClips(
     : [...(known.get(clipName(syllables)) ?? [])];
 }
 
-export interface Recordings {
+interface Recordings {
   /** The file that replaces each clip. */
   files: Map<string, string>;
   /** Audio files whose names match nothing. */

@@ -4,7 +4,7 @@ import type { Word } from './words';
  * A word's surroundings in its clause, with `_` in the word's place. For 得 in 他跑得很快,
  * `text` is `他跑_很快`, and `tags` is `v1_d2`: each neighbour's part of speech and length.
  */
-export interface Context {
+interface Context {
   text: string;
   tags: string;
 }
