@@ -53,7 +53,10 @@ async function* pcmChunks(track: InputAudioTrack): AsyncGenerator<AudioChunk> {
 }
 
 /** Decodes a little at a time, so that the reader can stop early. Other codecs throw. */
-export function chunksOf(track: InputAudioTrack): AsyncGenerator<AudioChunk> {
-  if (track.codec === 'aac') return aacChunks(track);
-  return track.codec === 'opus' ? opusChunks(track) : pcmChunks(track);
+export async function chunksOf(
+  track: InputAudioTrack,
+): Promise<AsyncGenerator<AudioChunk>> {
+  const codec = await track.getCodec();
+  if (codec === 'aac') return aacChunks(track);
+  return codec === 'opus' ? opusChunks(track) : pcmChunks(track);
 }

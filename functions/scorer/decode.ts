@@ -45,7 +45,7 @@ async function decodeFile(
   const parts: Float32Array[] = [];
   let rate = SAMPLE_RATE;
   let length = 0;
-  for await (const chunk of chunksOf(track)) {
+  for await (const chunk of await chunksOf(track)) {
     const mono = toMono(chunk);
     if (mono.length === 0) continue;
     rate = chunk.sampleRate;

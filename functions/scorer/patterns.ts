@@ -5,7 +5,7 @@ import { best, sum } from './numbers';
 import type { Rival } from './rivals';
 
 /** How often a standard speaker seems to slip, through the model's errors and her own. */
-const CHANCE_RATE = 0.08;
+const CHANCE_RATE = 0.06;
 const HABIT_RATES = [0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
 /** No one syllable can weigh more than this, so a habit takes several. */
 const MAX_GAIN = 3;

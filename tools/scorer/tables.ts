@@ -1,7 +1,7 @@
 import { PAPER_SIZE } from 'core/exam/sections';
 import { mean } from 'functions/scorer/numbers';
 import type { KnownError } from './planting';
-import { thresholdFor, type Trial } from './trials';
+import { thresholdFor, type Outcome, type Trial } from './trials';
 
 const FALSE_ALARMS = { planted: 0.02, real: 0.08 };
 

@@ -46,7 +46,8 @@ def creak(random: Generator, length: int, centre: float) -> Floats:
     """Gains that make a syllable weak and ragged around one point, as a voice is at its lowest."""
     distance = (np.linspace(0, 1, length) - centre) / random.uniform(0.15, 0.4) / centre
     raggedness = random_curve(random, length, length // 100 + 2, random.uniform(0, 0.9))
-    return np.exp(np.exp(-(distance**2)) * (raggedness - random.uniform(1, 3.2)), dtype=np.float32)
+    log_gain = np.exp(-(distance**2)) * (raggedness - random.uniform(1, 3.2))
+    return np.asarray(np.exp(log_gain), np.float32)
 
 
 def coloured_noise(random: Generator, length: int) -> Floats:
