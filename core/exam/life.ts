@@ -56,6 +56,10 @@ export const retryDelayMs = (failedTries: number): number =>
 export const mayBeScored = ({ failure }: UnscoredExam): boolean =>
   failure === null || failure === 'server';
 
+/** Sending it again would only get the same refusal. */
+export const isHopeless = ({ failure }: UnscoredExam): boolean =>
+  failure === 'resultGone' || failure === 'noSpeech';
+
 export const filesOf = (
   takes: readonly Take[],
   section?: SectionIndex,

@@ -6,10 +6,19 @@ import type { Exam } from 'core/exam/life';
 import { useAppDispatch } from 'hooks/useStore';
 import { discardExam } from 'store/exam/thunks';
 
-export function DiscardButton({ exam }: { exam: Exam }): ReactElement {
+interface Props {
+  exam: Exam;
+  /** The server may have scored it and spent its card, though no reply came. */
+  mayBeCharged?: boolean;
+}
+
+export function DiscardButton({ exam, mayBeCharged }: Props): ReactElement {
   const { t } = useTranslation('exam');
   const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
+  const withCard = mayBeCharged
+    ? 'discard.messageIfCharged'
+    : 'discard.messageWithCard';
   return (
     <>
       <Button
@@ -21,11 +30,7 @@ export function DiscardButton({ exam }: { exam: Exam }): ReactElement {
       {isAsking && (
         <ConfirmSheet
           title={t('discard.title')}
-          message={t(
-            exam.cardId === null
-              ? 'discard.message'
-              : 'discard.messageWithCard',
-          )}
+          message={t(exam.cardId === null ? 'discard.message' : withCard)}
           confirm={{
             label: t('discard.confirm'),
             onPress: () => dispatch(discardExam(exam.id)),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from 'components/Button';
-import type { UnscoredExam } from 'core/exam/life';
+import { isHopeless, type UnscoredExam } from 'core/exam/life';
 import { useAppDispatch } from 'hooks/useStore';
 import { retryExam } from 'store/exam/sending';
 
@@ -12,10 +12,11 @@ export function RetryButton({
 }: {
   exam: UnscoredExam;
   small?: boolean;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation(['exam', 'common']);
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  if (isHopeless(exam)) return null;
   return (
     <Button
       small={small}

@@ -5,7 +5,7 @@ import { Screen } from 'components/Screen';
 import { Row } from 'components/Stack';
 import { StateView } from 'components/StateView';
 import { Text } from 'components/Text';
-import type { UnscoredExam } from 'core/exam/life';
+import { mayBeScored, type UnscoredExam } from 'core/exam/life';
 import { useAppSelector } from 'hooks/useStore';
 import { selectStatus, selectWaitReason } from 'store/exam/selectors';
 import { DiscardButton } from './DiscardButton';
@@ -33,7 +33,9 @@ export function UnscoredView({
       {!isScoring && <RetryButton exam={exam} />}
       <Row wrap justify="space-around">
         <Button small kind="ghost" label={t('result.back')} onPress={onLeave} />
-        {!isScoring && <DiscardButton exam={exam} />}
+        {!isScoring && (
+          <DiscardButton exam={exam} mayBeCharged={mayBeScored(exam)} />
+        )}
       </Row>
     </>
   );

@@ -1,6 +1,7 @@
 import { paymentFor } from 'core/entitlement/rules';
 import {
   filesOf,
+  isHopeless,
   mayBeScored,
   type Failure,
   type UnscoredExam,
@@ -135,7 +136,7 @@ export const retryExam =
   (id: string): AppThunk<boolean> =>
   (dispatch, getState) => {
     const exam = selectUnscoredExam(getState(), id);
-    if (!exam) return true;
+    if (!exam || isHopeless(exam)) return true;
     const paidBy = exam.failure === 'unpaid' ? dispatch(admitExam()) : exam;
     if (!paidBy) return false;
     dispatch(examRetried({ id, cardId: paidBy.cardId }));

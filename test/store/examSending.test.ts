@@ -150,6 +150,17 @@ test('a silent exam is refused in its own words and spends nothing', async () =>
   ]).toEqual(['noSpeech', 'failed', 1]);
 });
 
+test('retrying an exam whose result is gone spends no second card', async () => {
+  const refusal = { status: 'failed', reason: 'already-scored' } as const;
+  const { app, id, scoring } = await handIn(refusal, ['card', 'card']);
+  scoring.outcome = refusal;
+  for (let tap = 0; tap < 3; tap++) {
+    app.dispatch(retryExam(id));
+    await settle();
+  }
+  expect(standing(app, id)).toEqual(['failed', 1]);
+});
+
 describe('a reset', () => {
   test('deletes results here and, however late, on the server', async () => {
     const { app, scoring } = await handIn(null);
