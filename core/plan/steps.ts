@@ -61,7 +61,9 @@ export function openDay(context: Context): Change {
   const { plan, latestDay, days } = context.learner;
   const date = todayOf(context);
   if (!plan) return {};
-  if (!days.get(date)) return enterToday(context, plan);
+  // A day ahead that has a plan already was opened by a wrong clock, and much may have been studied since.
+  if (!days.get(date) || (latestDay !== null && date > latestDay))
+    return enterToday(context, plan);
   return date === latestDay ? {} : enterToday(context, null);
 }
 

@@ -89,8 +89,11 @@ function dayAfter(
     card.kind === 'new' ? withIntroduced(before, item.category) : before,
     item.id,
   );
+  const wasWaiting =
+    card.kind === 'review' && !before.reviewIds.includes(item.id);
   return {
     ...day,
+    reviewsWaiting: Math.max(0, day.reviewsWaiting - Number(wasWaiting)),
     returnIds:
       rating === 'forgot' ? [...day.returnIds, item.id] : day.returnIds,
     plannedDone: plannedDoneAfter(before, card),

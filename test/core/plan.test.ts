@@ -98,6 +98,32 @@ describe('after an absence', () => {
     });
   });
 
+  test('reviews done in an extra session no longer wait', () => {
+    const device = planned(countedBank({ mono: 700 }));
+    device.write({
+      reviews: stubItems('mono', 230).map(({ id }) =>
+        stateOf(id, { stage: 3, dueAt: device.now.ms }),
+      ),
+    });
+    openLater(device);
+    study(device, { pace: 0.5 });
+    expect(today(device).reviewsWaiting).toBe(5);
+    study(device, { kind: 'extra', pace: 0.5 });
+    expect(today(device).reviewsWaiting).toBe(0);
+  });
+
+  test('a date opened early by a wrong clock is planned afresh when it comes', () => {
+    const device = planned(countedBank({ mono: 300 }));
+    openLater(device, 2);
+    openLater(device, -2);
+    study(device);
+    openLater(device, 2);
+    expect(today(device)).toMatchObject({
+      reviews: { planned: 10 },
+      newItems: { planned: 11 },
+    });
+  });
+
   test('Extend moves the deadline from today and clears the warning', () => {
     const device = planned(countedBank({ mono: 300, multi: 300 }));
     openLater(device, 25);
