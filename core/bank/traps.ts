@@ -20,7 +20,10 @@ function standsAlone(syllable: Syllable): boolean {
   return tone !== NEUTRAL_TONE && !erhua;
 }
 
-function trapsIn({ text, syllables, spoken }: Character | Word): Trap[] {
+function trapsIn(item: Character | Word): Trap[] {
+  const { text, syllables, spoken } = item;
+  const isWrong = (twin: Syllable): boolean =>
+    item.category !== 'mono' || !item.readings.includes(twin);
   const characters = syllableCharacters(text, syllables);
   return spoken.flatMap((syllable, index) => {
     const written = syllables[index] ?? syllable;
@@ -32,7 +35,7 @@ function trapsIn({ text, syllables, spoken }: Character | Word): Trap[] {
       return {
         contrast,
         right,
-        twin: twin && standsAlone(twin) ? twin : undefined,
+        twin: twin && standsAlone(twin) && isWrong(twin) ? twin : undefined,
       };
     });
   });
@@ -48,9 +51,11 @@ export function trapFor(
     contrasts.flatMap(contrast =>
       traps.filter(trap => trap.contrast === contrast),
     );
+  const usual = inOrder(item.contrasts);
   return (
     inOrder([...weak, ...WORD_CONTRASTS])[0] ??
-    inOrder(item.contrasts).find(({ twin }) => twin)
+    usual.find(({ twin }) => twin) ??
+    usual[0]
   );
 }
 

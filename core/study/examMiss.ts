@@ -1,6 +1,7 @@
 import type { Item } from 'core/bank/types';
 import type { Mistake } from 'core/exam/types';
 import type { Contrast } from 'core/pinyin/contrasts';
+import { spellingOf, withTone, type Syllable } from 'core/pinyin/syllable';
 import { CAP_SEC, reviewSec } from 'core/plan/costs';
 import {
   usedSec,
@@ -26,6 +27,20 @@ export type Misreading = Pick<Mistake, 'syllable' | 'expected'> & {
   word?: string;
 };
 
+/** Of a character's cards, the one for this spoken syllable, whose tone sandhi may have changed. */
+function cardSaidAs(
+  cards: readonly Item[],
+  spoken: Syllable,
+): Item | undefined {
+  const readAs = (fits: (reading: Syllable) => boolean): Item | undefined =>
+    cards.find(({ syllables }) => syllables.some(fits));
+  return (
+    readAs(reading => reading === spoken) ??
+    readAs(reading => reading === withTone(spoken, 3)) ??
+    readAs(reading => spellingOf(reading) === spellingOf(spoken))
+  );
+}
+
 /** The card that each mistake goes to: the word's, or else the character's. Never a whole passage. */
 export function itemsForMistakes(
   { items }: StudyBank,
@@ -40,11 +55,9 @@ export function itemsForMistakes(
   items.multi.forEach(collect);
   items.mono.forEach(collect);
   return mistakes.map(({ syllable, expected, word }) => {
-    const characters = cardsByText.get(syllable) ?? [];
     return (
       cardsByText.get(word)?.find(({ category }) => category === 'multi') ??
-      characters.find(({ syllables }) => syllables[0] === expected) ??
-      characters[0]
+      cardSaidAs(cardsByText.get(syllable) ?? [], expected)
     );
   });
 }

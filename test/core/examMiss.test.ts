@@ -13,12 +13,16 @@ test("a mistake goes to its word's card, or else its character's", () => {
   const cards = bankOf([
     stubItem('mono', 1, { text: '行', syllables: ['xing2'] }),
     stubItem('mono', 2, { text: '行', syllables: ['hang2'] }),
+    stubItem('mono', 3, { text: '只', syllables: ['zhi1'] }),
+    stubItem('mono', 4, { text: '只', syllables: ['zhi3'] }),
     stubItem('multi', 1, { text: '银行' }),
   ]);
   const mistakes = [
     { syllable: '行', expected: 'hang2', word: '银行' },
     { syllable: '行', expected: 'hang2', word: '行列' },
     { syllable: '行', expected: 'hang2', word: '行' },
+    { syllable: '行', expected: 'hang5' },
+    { syllable: '只', expected: 'zhi2' },
     { syllable: '行', expected: 'heng2' },
     { syllable: '龘', expected: 'da2' },
   ] as Misreading[];
@@ -26,7 +30,9 @@ test("a mistake goes to its word's card, or else its character's", () => {
     'multi-1',
     'mono-2',
     'mono-2',
-    'mono-1',
+    'mono-2',
+    'mono-4',
+    undefined,
     undefined,
   ]);
 });

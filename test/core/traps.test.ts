@@ -26,3 +26,11 @@ test('a neutral tone is heard in its word, with no twin', () => {
     twin: undefined,
   });
 });
+
+test('another reading of the same character is never its trap', () => {
+  const clashes = bank.items.mono.filter(item =>
+    item.readings.includes(trapFor(item, [])?.twin),
+  );
+  expect(clashes).toEqual([]);
+  expect(trapFor(card('要'), []).contrast).toBe('tone1/4');
+});
