@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { Passage } from 'core/bank/types';
 import { sentenceAt } from 'core/passage/layout';
 import { useAttemptRecorder } from 'hooks/useAttemptRecorder';
+import { useKeepAwake } from 'hooks/useKeepAwake';
 import { usePassagePlayback } from 'hooks/usePassagePlayback';
 import { AttemptsButton } from './AttemptsButton';
 import { PassagePlayer } from './PassagePlayer';
@@ -34,6 +35,9 @@ export function PassageReader({
   const { clip, durationMs, sentenceStartsMs } = passage.audio;
   const playback = usePassagePlayback(passage.audio);
   const recorder = useAttemptRecorder(passage.id);
+  useKeepAwake(
+    playback.status === 'playing' || recorder.status === 'recording',
+  );
   // Pinyin takes a view for each character, so the control that asked for it answers first.
   const pinyinShown = useDeferredValue(pinyin);
   const { playFrom } = playback;

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import type { AudioSource, PlayOptions } from 'services/player';
 import { endTake } from 'store/recordings/take';
+import { useForeground } from './useForeground';
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
 
@@ -14,7 +15,7 @@ export interface Playback {
   stop: () => void;
 }
 
-/** One control's use of the player. Its sound stops when its screen is left. */
+/** One control's use of the player. Its sound stops when its screen or the app is left. */
 export function usePlayback(): Playback {
   const { player } = useServices();
   const dispatch = useAppDispatch();
@@ -56,5 +57,6 @@ export function usePlayback(): Playback {
   }, [player]);
 
   useFocusEffect(useCallback(() => stop, [stop]));
+  useForeground(inFront => !inFront && stop());
   return { status, play, stop };
 }

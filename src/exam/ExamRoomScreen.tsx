@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useColors } from 'hooks/useColors';
 import { useInterval } from 'hooks/useInterval';
-import { useServices } from 'hooks/useServices';
+import { useKeepAwake } from 'hooks/useKeepAwake';
 import { useAppDispatch, useAppSelector } from 'hooks/useStore';
 import type { ScreenProps } from 'navigation/types';
 import { tellRoom } from 'store/exam/room';
@@ -27,7 +27,6 @@ export function ExamRoomScreen({
 }: ScreenProps<'ExamRoom'>): ReactElement | null {
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const { device } = useServices();
   const [exam] = useState(useAppSelector(selectSitting));
   const room = useAppSelector(selectRoom);
   const isHandedIn = useAppSelector(
@@ -46,10 +45,7 @@ export function ExamRoomScreen({
   );
   usePreventRemove(isRunning, pause);
   useEffect(() => level.setValue(0), [level, phase]);
-  useEffect(
-    () => (isRunning ? device.keepAwake() : undefined),
-    [device, isRunning],
-  );
+  useKeepAwake(isRunning);
   // Nothing keeps the limits once this screen is gone, as after a crash.
   useEffect(
     () => () => dispatch(tellRoom({ type: 'pause', cause: 'away' })),

@@ -33,6 +33,7 @@ function Cell({ sound }: { sound: Sound }): ReactElement {
       onPress={open}
       style={[
         styles.cell,
+        pinyin !== null && styles.wide,
         { backgroundColor: colors[tint ? groundOf(tint) : 'track'] },
       ]}
     >
@@ -85,4 +86,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.s,
     borderRadius: RADIUS.input,
   },
+  wide: { flexGrow: 1, minWidth: '40%' },
 });

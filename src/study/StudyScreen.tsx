@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { useKeepAwake } from 'hooks/useKeepAwake';
 import { useServices } from 'hooks/useServices';
 import { useAppDispatch, useAppSelector } from 'hooks/useStore';
 import { selectSession, selectStepNumber } from 'store/study/selectors';
@@ -10,14 +11,13 @@ import { Summary } from './Summary';
 
 export function StudyScreen(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { bank, device } = useServices();
+  const { bank } = useServices();
   const session = useAppSelector(selectSession);
   const stepNumber = useAppSelector(selectStepNumber);
-  const ended = session?.step.action === 'end';
 
   useEffect(() => () => dispatch(closeStudy()), [dispatch]);
   // Reading a passage, or waiting for a forgotten card, takes minutes without a touch.
-  useEffect(() => (ended ? undefined : device.keepAwake()), [device, ended]);
+  useKeepAwake(session?.step.action !== 'end');
 
   if (!session) return null;
   const { step } = session;
