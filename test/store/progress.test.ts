@@ -73,12 +73,12 @@ test('saving the same plan after a restart owes nothing new', async () => {
   });
 });
 
-test('a clock set back and forward again finds each day as it was left', async () => {
+test('a clock set back and forward again keeps the time done, and plans what was learnt in between', async () => {
   const app = await plannedApp();
   app.dispatch(startStudy('planned'));
   answer(app, 'knew');
   for (let count = 0; count < 3; count++) openTomorrow(app);
-  const fourth = today(app);
+  expect(today(app).reviews).toEqual({ planned: 1, done: 0 });
 
   app.services.clock.set('2027-06-01T21:00');
   app.dispatch(tick());
@@ -90,7 +90,7 @@ test('a clock set back and forward again finds each day as it was left', async (
   const reopened = await relaunch(app);
   const doneSecs: number[] = [];
   contextIn(reopened).learner.days.forEach(day => doneSecs.push(day.doneSec));
-  expect(today(reopened).reviews).toEqual(fourth.reviews);
+  expect(today(reopened).reviews).toEqual({ planned: 3, done: 0 });
   expect(doneSecs.sort()).toEqual([0, 0, 0, 60]);
 });
 
