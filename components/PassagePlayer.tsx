@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TARGET } from 'constants/theme/metrics';
+import type { PassageAudio } from 'core/bank/types';
 import { SECOND_MS } from 'core/calendar/day';
 import { useColors } from 'hooks/useColors';
 import { useFormat } from 'hooks/useFormat';
@@ -13,16 +14,16 @@ import { layout } from 'styles/layout';
 import { ChartLabel } from './ChartLabel';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 
 interface Props {
   playback: PassagePlayback;
-  durationMs: number;
+  audio: PassageAudio;
 }
 
 export function PassagePlayer({
   playback: { status, positionMs, toggle, playFrom },
-  durationMs,
+  audio: { clip, durationMs },
 }: Props): ReactElement {
   const { t } = useTranslation(['study', 'common']);
   const colors = useColors();
@@ -60,10 +61,15 @@ export function PassagePlayer({
           thumbTintColor={colors.brand}
           style={styles.slider}
         />
-        <ChartLabel style={layout.evenDigits}>
-          {format.timer(positionMs / SECOND_MS)} /{' '}
-          {format.timer(durationMs / SECOND_MS)}
-        </ChartLabel>
+        <Stack align="flex-end">
+          <ChartLabel style={layout.evenDigits}>
+            {format.timer(positionMs / SECOND_MS)} /{' '}
+            {format.timer(durationMs / SECOND_MS)}
+          </ChartLabel>
+          {clip.synthetic && (
+            <ChartLabel variant="fine">{t('audio.synthetic')}</ChartLabel>
+          )}
+        </Stack>
       </Row>
     </>
   );

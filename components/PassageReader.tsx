@@ -16,7 +16,6 @@ import { PassageText } from './PassageText';
 import { RecordButton, RecordingProblem } from './RecordButton';
 import { Screen } from './Screen';
 import { Row } from './Stack';
-import { SyntheticNote } from './SyntheticNote';
 
 interface Props {
   passage: Passage;
@@ -32,7 +31,7 @@ export function PassageReader({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation('study');
-  const { clip, durationMs, sentenceStartsMs } = passage.audio;
+  const { sentenceStartsMs } = passage.audio;
   const playback = usePassagePlayback(passage.audio);
   const recorder = useAttemptRecorder(passage.id);
   useKeepAwake(
@@ -48,8 +47,7 @@ export function PassageReader({
 
   const controls = (
     <>
-      <PassagePlayer playback={playback} durationMs={durationMs} />
-      <SyntheticNote clip={clip} />
+      <PassagePlayer playback={playback} audio={passage.audio} />
       <Row wrap gap="s">
         <RecordButton recorder={recorder} label={t('audio.recordReading')} />
         <AttemptsButton itemId={passage.id} />

@@ -11,6 +11,7 @@ import { MemoryCard } from './MemoryCard';
 import { PassageSentence } from './PassageSentence';
 import { Stack } from './Stack';
 import { StudyText } from './StudyText';
+import { SyntheticNote } from './SyntheticNote';
 import { Text } from './Text';
 
 interface Props {
@@ -67,6 +68,7 @@ export const PassageText = memo(function PassageText({
           <Text variant="note" color="muted" center>
             {t('passage.key')}
           </Text>
+          <SyntheticNote clip={passage.audio.clip} />
         </Stack>
       }
       ListFooterComponent={<MemoryCard itemId={passage.id} />}

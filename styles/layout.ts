@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS } from 'constants/theme/metrics';
+import { PANEL_EDGE } from 'constants/theme/palette';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -9,7 +10,7 @@ export const layout = StyleSheet.create({
   panel: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    boxShadow: '0 -2px 12px rgba(18, 18, 31, 0.08)',
+    boxShadow: PANEL_EDGE,
   },
   disabled: { opacity: 0.45 },
   evenDigits: { fontVariant: ['tabular-nums'] },

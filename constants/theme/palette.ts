@@ -55,6 +55,9 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 
+/** Sets a panel off from the cards that scroll under it: a hairline for dark, a shadow for light. */
+export const PANEL_EDGE = '0 -1px 0 #9393AA33, 0 -2px 12px #12121F14';
+
 export const TINTS = ['blue', 'green', 'amber', 'pink'] as const;
 export type Tint = (typeof TINTS)[number];
 

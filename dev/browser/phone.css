@@ -73,3 +73,8 @@ body,
   font: 16px 'Plus Jakarta Sans';
   color-scheme: light dark;
 }
+
+/* A phone draws no ring of its own; the field's border shows the focus. */
+input:not(.picker) {
+  outline: none;
+}

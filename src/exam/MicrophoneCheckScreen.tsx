@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from 'components/Button';
 import { Card } from 'components/Card';
 import { Icon } from 'components/Icon';
-import { MicrophoneNeeded } from 'components/MicrophoneNeeded';
+import { MicrophoneNeeded } from './MicrophoneNeeded';
 import { Notice } from 'components/Notice';
 import { PlayButton } from 'components/PlayButton';
 import { Screen } from 'components/Screen';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from 'components/Button';
-import { MicrophoneNeeded } from 'components/MicrophoneNeeded';
+import { MicrophoneNeeded } from './MicrophoneNeeded';
 import { Screen } from 'components/Screen';
 import { Row } from 'components/Stack';
 import { StateView } from 'components/StateView';

@@ -45,7 +45,8 @@ test('the forecast follows the exam date, the plan size and the categories', asy
 }) => {
   await expect(phone.figure('Finish by: 30 Mar')).toBeVisible();
   await phone.button(/^Exam date/).click();
-  await page.getByLabel('Exam date').fill('2027-04-10');
+  await page.getByRole('textbox', { name: 'Exam date' }).fill('2027-04-10');
+  await phone.button('Done').click();
   await expect(phone.text('40 days')).toBeVisible();
   await expect(phone.figure('Finish by: 9 Apr')).toBeVisible();
 

@@ -27,7 +27,8 @@ test('the reminder stays off and says so until notifications are allowed', async
   await context.grantPermissions(['notifications']);
   await reminder.click();
   await phone.button(/^Reminder time/).click();
-  await page.getByLabel('Reminder time').fill('07:30');
+  await page.getByRole('textbox', { name: 'Reminder time' }).fill('07:30');
+  await phone.button('Done').click();
   await expect(phone.text('Every day at 07:30')).toBeVisible();
 });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from 'hooks/useServices';
-import { Notice } from './Notice';
+import { Notice } from 'components/Notice';
 
 export function MicrophoneNeeded(): ReactElement {
   const { t } = useTranslation();
