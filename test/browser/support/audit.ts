@@ -79,8 +79,19 @@ const scaleText = (page: Page, scale: number) =>
     }
   }, scale);
 
+/** Screens mount after the tap that opens them, and a blank one would pass every check. */
+async function whenDrawn(page: Page) {
+  const size = () => page.locator('#root *').count();
+  let before;
+  do {
+    before = await size();
+    await page.waitForTimeout(200);
+  } while ((await size()) !== before);
+}
+
 /** Checks a screen with axe and for 44-point targets. With SHOTS=FOLDER it also saves pictures of it. */
 export async function audit(page: Page, name: string) {
+  await whenDrawn(page);
   await page.evaluate(() =>
     Promise.all([
       document.fonts.ready,
