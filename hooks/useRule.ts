@@ -1,14 +1,11 @@
-import { useDeferredValue, useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import type { Context } from 'core/plan/learner';
-import { selectContext } from 'store/progress/selectors';
-import { useServices } from './useServices';
-import { useAppSelector } from './useStore';
 
-/** What a rule says of the learner's progress, worked out again after the tap that changed it has been answered. */
+export const RuleContext = createContext<Context | null>(null);
+
+/** What a rule says of the learner's progress, worked out again only when that changes. */
 export function useRule<Value>(rule: (context: Context) => Value): Value {
-  const { bank } = useServices();
-  const context = useDeferredValue(
-    useAppSelector(state => selectContext(state, bank)),
-  );
+  const context = use(RuleContext);
+  if (!context) throw new Error('useRule needs to be under Launch');
   return useMemo(() => rule(context), [rule, context]);
 }

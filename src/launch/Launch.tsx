@@ -9,6 +9,7 @@ import { useServices } from 'hooks/useServices';
 import { useAppDispatch, useAppSelector } from 'hooks/useStore';
 import { launch } from 'store/lifecycle';
 import { selectLoadStatus } from 'store/saving/selectors';
+import { RuleProvider } from './RuleProvider';
 import { SavingNotices } from './SavingNotices';
 import { useLifecycle } from './useLifecycle';
 
@@ -25,7 +26,12 @@ export function Launch({ children }: PropsWithChildren): ReactElement {
     if (!loading) device.hideSplash();
   }, [device, loading]);
 
-  if (status === 'ready') return <SavingNotices>{children}</SavingNotices>;
+  if (status === 'ready')
+    return (
+      <SavingNotices>
+        <RuleProvider>{children}</RuleProvider>
+      </SavingNotices>
+    );
   return (
     <Screen edges="both">
       {loading && <StateView icon="loading" title={t('appName')} />}
