@@ -11,6 +11,8 @@ import { triesThatCount, type Stumbles } from './tries';
 const MAX_CHAINS = 6;
 /** A syllable's ending dies away into the pause after it, so this much of the pause is judged too. */
 const TAIL_STEPS = 5;
+/** A beep can resemble one of a section's syllables by chance, so a reading takes this many. */
+const FEWEST_SYLLABLES = 3;
 
 /** The reading of one syllable that counts. */
 export interface Attempt {
@@ -57,6 +59,8 @@ export async function follow(
   const utterances =
     syllables.length > 0 ? align(text, misfit, syllableSteps) : [];
   const { tries, ...counts } = triesThatCount(utterances, syllableSteps);
+  if (tries.length < Math.min(FEWEST_SYLLABLES, script.length / 2))
+    return { section, script, attempts: [], seconds, ...counts };
   const withTail = (utterance: Utterance): Utterance => {
     const next = utterances.find(({ start }) => start >= utterance.end);
     return {

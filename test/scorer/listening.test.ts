@@ -3,6 +3,7 @@ import { before, describe, it } from 'node:test';
 import type { Mistake, Paper, PaperItem, SectionIndex } from 'core/exam/types';
 import { scoreRecordings, scoreSection } from 'functions/scorer/exam';
 import { loadModel, type Model } from 'functions/scorer/model';
+import { concatenate } from 'functions/scorer/samples';
 import { MODEL_FOLDER } from 'tools/scorer/folders';
 import { parsePaper } from 'tools/scorer/paperFile';
 import { SAMPLE_RATE } from 'tools/voice/format';
@@ -102,6 +103,15 @@ describe('section 1', () => {
     );
   });
 
+  it('hears tones through mains hum', async () => {
+    const reading = concatenate(
+      read(ROW).flatMap(part => [part, silence(0.8)]),
+    );
+    const hum = tone(20, 60);
+    const spoilt = reading.map((sample, index) => sample + hum[index]! / 6);
+    assert.deepEqual(await mark(1, ROW, [spoilt]), FULL_MARKS);
+  });
+
   it('passes any reading of a polyphone, and no other', async () => {
     const paper = parsePaper(
       '行 xing2 / hang2\n好 hao3 / hao4\n乐 le4 / yue4\n大 da4 / dai4',
@@ -117,6 +127,8 @@ describe('section 1', () => {
   for (const [name, parts] of Object.entries({
     silence: () => [silence(5)],
     noise: () => [noise(5)],
+    'a beep': () => [tone(0.3, 880), silence(2)],
+    humming: () => [humming(5)],
     'other characters': () => read(CHARACTERS.slice(10, 20)),
     'some other text': () => read(CLAUSES.slice(0, 2)),
   }))

@@ -12,8 +12,7 @@ import { hearTake, thresholdFor } from './trials';
 
 /** The share of rightly read syllables that each kind of rival may flag. */
 const FALSE_ALARMS = { tone: 0.009, accent: 0.006, other: 0.003 };
-/** Few voices are there to calibrate on, and a clear one would let a threshold fall near 0. */
-const LOWEST_THRESHOLD = 2.5;
+const LONG_SYLLABLE_MS = 300;
 /** The dev split has no erhua and no neutral-tone word to calibrate on, so these are set high. */
 const UNCALIBRATED = { neutral: 7, erhua: 7 };
 const CLEAR_WIN = 1.5;
@@ -44,13 +43,17 @@ function headStartsFrom(folder: string): Thresholds['headStarts'] {
 function thresholdsFor(
   readings: readonly Reading[],
   headStarts: Thresholds['headStarts'],
+  shortestMs: number,
 ): Record<RivalKind, number> {
   const zeros = { ...UNCALIBRATED, tone: 0, accent: 0, other: 0 };
   const thresholds = { lists: zeros, passage: zeros, clearWin: 0, headStarts };
   const threshold = (kind: keyof typeof FALSE_ALARMS): number => {
     const leads = readings.flatMap(reading => {
       const habits = findHabits([reading]);
-      return reading.attempts.map(attempt => {
+      const attempts = reading.attempts.filter(
+        ({ span }) => span.endMs - span.startMs >= shortestMs,
+      );
+      return attempts.map(attempt => {
         const rivals = attempt.rivals.filter(
           rival =>
             rival.kind === kind && !habits.has(slipKey(attempt.meant, rival)),
@@ -62,9 +65,7 @@ function thresholdsFor(
         );
       });
     });
-    return rounded(
-      Math.max(LOWEST_THRESHOLD, thresholdFor(leads, FALSE_ALARMS[kind])),
-    );
+    return rounded(thresholdFor(leads, FALSE_ALARMS[kind]));
   };
   return {
     tone: threshold('tone'),
@@ -88,8 +89,13 @@ runCommand(async () => {
       await readAgainst(),
     );
   }
-  const lists = thresholdsFor(readings.lists, headStarts);
-  const passage = thresholdsFor(readings.passage, headStarts);
+  // One voice reads the lists, which is too few, so the sentences' long syllables join it.
+  const lists = thresholdsFor(
+    [...readings.lists, ...readings.passage],
+    {},
+    LONG_SYLLABLE_MS,
+  );
+  const passage = thresholdsFor(readings.passage, headStarts, 0);
   const thresholds: Thresholds = {
     lists,
     passage,

@@ -5,10 +5,13 @@ import json
 from pathlib import Path
 
 import torch
-from features import SAMPLE_RATE, recording_features
-from network import WIDTH, Network, Verdict
-from sounds import FINALS, INITIALS, RHOTIC, SILENCE, final_states, glide, onset_states
+from features import SAMPLE_RATE, is_voiced, mean_log_pitch, mean_spectrum, measure, normalise
+from network import FRAMES_PER_STEP, WIDTH, Network, Verdict
+from sounds import FINALS, INITIALS, RHOTIC, SILENCE, STATE_COUNT, final_states, glide, onset_states
 from torch import Tensor, nn
+
+# A long, clear vowel can pass for a hum, which the model learns as silence. Voicing overrules that.
+VOICED_PENALTY = 14.0 * (torch.arange(STATE_COUNT) == SILENCE)
 
 
 class Listener(nn.Module):
@@ -19,8 +22,11 @@ class Listener(nn.Module):
         self.network = network
 
     def forward(self, samples: Tensor) -> tuple[Tensor, Tensor]:
-        encoded = self.network.encoder(recording_features(samples)[None])[0]
-        return encoded, self.network.states(encoded).softmax(1)
+        measures = measure(samples)
+        features = normalise(measures, mean_spectrum(measures), mean_log_pitch(measures))
+        encoded = self.network.encoder(features[None])[0]
+        voiced = is_voiced(measures).reshape(-1, FRAMES_PER_STEP).mean(1, keepdim=True)
+        return encoded, (self.network.states(encoded) - voiced * VOICED_PENALTY).softmax(1)
 
 
 def write_graph(module: nn.Module, inputs: dict[str, Tensor], outputs: list[str], to: Path) -> None:

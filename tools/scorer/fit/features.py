@@ -66,9 +66,10 @@ def autocorrelation_basis() -> Tensor:
     return (2 * math.pi * HARMONIC_HERTZ[:, None] * period).cos() / taper
 
 
-def low_pass() -> Tensor:
-    taps = torch.arange(-20, 21)
-    return (torch.sinc(taps * 2400 / SAMPLE_RATE) * torch.hann_window(41, False))[None, None] / 7
+def low_pass(hertz: float, rate: float, reach: int) -> Tensor:
+    taps = torch.arange(-reach, reach + 1)
+    kernel = torch.sinc(2 * taps * hertz / rate) * torch.hann_window(len(taps), periodic=False)
+    return (kernel / kernel.sum())[None, None]
 
 
 def band_smoother() -> Tensor:
@@ -81,11 +82,24 @@ SPECTRUM_KERNELS = fourier_kernels(SPECTRUM_HERTZ, WINDOW, SAMPLE_RATE)
 HARMONIC_KERNELS = fourier_kernels(HARMONIC_HERTZ, PITCH_WINDOW, PITCH_RATE)
 MEL_FILTERS = mel_filters()
 AUTOCORRELATION = autocorrelation_basis()
-LOW_PASS = low_pass()
+LOW_PASS = low_pass(1200, SAMPLE_RATE, 20)
+HUM_PASS = low_pass(74, PITCH_RATE, 220)
+BETWEEN = torch.arange(DECIMATION) / DECIMATION
 BAND_SMOOTHER = band_smoother()
 # A voice correlates at every multiple of its period; the shortest is the pitch.
 OCTAVE_PREFERENCE = 1 + 0.035 * (LOG_PITCHES - LOG_PITCHES[-1])
 PITCH_MOVES = (-(LOG_PITCHES[:, None] - LOG_PITCHES).abs() / 0.08).exp() + 1e-4
+
+
+def slowed(samples: Tensor) -> Tensor:
+    """The samples at PITCH_RATE."""
+    return functional.conv1d(samples[None, None], LOW_PASS, stride=DECIMATION, padding=20)
+
+
+def without_hum(samples: Tensor) -> Tensor:
+    """Mains hum would pass for a very low voice, and shift every tone."""
+    hum = functional.conv1d(slowed(samples), HUM_PASS, padding=220).reshape(-1, 1)
+    return (samples.reshape(-1, DECIMATION) - hum - (hum.roll(-1, 0) - hum) * BETWEEN).flatten()
 
 
 def amplitudes(samples: Tensor) -> Tensor:
@@ -122,7 +136,7 @@ def neighbour_support(likelihood: Tensor, shift: int) -> Tensor:
 
 def track_pitch(samples: Tensor) -> tuple[Tensor, Tensor]:
     """Each frame's log pitch, and how periodic the frame is at that pitch."""
-    slow = functional.conv1d(samples[None, None], LOW_PASS, stride=DECIMATION, padding=20)[0, 0]
+    slow = slowed(samples).flatten()
     power = power_spectra(slow, HARMONIC_KERNELS, PITCH_WINDOW, HOP // DECIMATION)
     # Compression keeps one strong harmonic from passing for the pitch.
     power = (power * power.sqrt()).sqrt()
@@ -141,6 +155,7 @@ def track_pitch(samples: Tensor) -> tuple[Tensor, Tensor]:
 
 def measure(samples: Tensor, filters: Tensor = MEL_FILTERS) -> Measures:
     """The length of `samples` is a multiple of HOP * BLOCK_FRAMES."""
+    samples = without_hum(samples)
     samples = samples * (SPEECH_LEVEL / speech_level(samples))
     log_mel = (power_spectra(samples, SPECTRUM_KERNELS, WINDOW, HOP) @ filters + 1e-7).log()
     is_speech = amplitudes(samples) > SPEECH_LEVEL * SPEECH_FLOOR
@@ -152,8 +167,12 @@ def mean_spectrum(measures: Measures) -> Tensor:
     return weights @ measures.log_mel / weights.sum() @ BAND_SMOOTHER
 
 
+def is_voiced(measures: Measures) -> Tensor:
+    return measures.is_speech * (measures.periodicity > 0.7)
+
+
 def mean_log_pitch(measures: Measures) -> Tensor:
-    weights = measures.is_speech * (measures.periodicity > 0.7) + 1e-6
+    weights = is_voiced(measures) + 1e-6
     return (weights * measures.log_pitch).sum() / weights.sum()
 
 
@@ -164,8 +183,3 @@ def normalise(measures: Measures, spectrum: Tensor, log_pitch: Tensor) -> Tensor
     height = measures.log_pitch - log_pitch
     pitch = torch.stack([2 * measures.periodicity - 1, 4 * height * voiced, 15 * slope * voiced], 1)
     return torch.cat([(measures.log_mel - spectrum).clamp(min=-9) / 3, pitch], 1)
-
-
-def recording_features(samples: Tensor) -> Tensor:
-    measures = measure(samples)
-    return normalise(measures, mean_spectrum(measures), mean_log_pitch(measures))
