@@ -111,6 +111,14 @@ for (const look of looks) {
       await candidate.press('back');
       await phone.text('二级甲等 2A').scrollIntoViewIfNeeded();
       await check('10-history');
+
+      await phone.tab(candidate.t('tab.Progress'));
+      await page
+        .getByRole('img', {
+          name: candidate.t('progress:scores.summary', { scores: '87.4' }),
+        })
+        .scrollIntoViewIfNeeded();
+      await check('11-trend');
     });
   });
 }
