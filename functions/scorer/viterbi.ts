@@ -9,7 +9,7 @@ export interface Arc {
 }
 
 /** Junctions lie in a row, and a path may jump between any two without taking a step. */
-export interface Graph<A extends Arc> {
+interface Graph<A extends Arc> {
   arcs: readonly A[];
   junctions: number;
   jumpCosts: { forward: number; back: number; perJunction: number };

@@ -59,7 +59,7 @@ export function ItemGrid({ heading, items, perRow }: Props): ReactElement {
               size={size}
               color={index % 2 === 0 ? 'terminalInk' : 'link'}
               allowFontScaling={false}
-              style={[styles.cell, { minWidth: text.length * size + SPACE.xs }]}
+              style={[styles.cell, { flexBasis: text.length * size }]}
             >
               {text}
             </StudyText>
@@ -73,5 +73,5 @@ export function ItemGrid({ heading, items, perRow }: Props): ReactElement {
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACE.xs },
   row: { paddingHorizontal: SPACE.xs },
-  cell: { flex: 1 },
+  cell: { flexGrow: 1 },
 });
