@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { judgeSound, type SoundVerdict } from 'core/exam/soundCheck';
 import type { RecordingListener } from 'services/recorder';
-import { filesTrashed } from 'store/recordings/slice';
+import { fileOpened, filesTrashed } from 'store/recordings/slice';
 import type { AppThunk } from 'store/types';
 
 interface SoundCheck {
@@ -33,6 +33,7 @@ export const checkSound =
         if (verdict) conclude(verdict);
       },
     });
+    dispatch(fileOpened(file));
     const verdict = await conclusion;
     dispatch(filesTrashed([file]));
     await recorder.stop();

@@ -2,6 +2,7 @@ import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { progressReset } from 'store/progress/slice';
 import type { SavedFields } from 'store/saving/fields';
+import { loaded } from 'store/saving/slice';
 
 const ATTEMPT_LIMIT = 200;
 
@@ -20,11 +21,14 @@ interface RecordingsState {
   attempts: Record<string, Attempt>;
   /** Files that nothing refers to any more. The list is saved, so that being killed leaves none behind. */
   trash: string[];
+  /** The latest practice or sound check file, until it becomes an attempt. The next launch deletes it. */
+  pendingFileName: string | null;
 }
 
 export const recordingsFields: SavedFields<RecordingsState> = {
   attempts: { rowPerEntry: Attempt },
   trash: { row: v.array(v.string()) },
+  pendingFileName: { row: v.nullable(v.string()) },
 };
 
 export const newestFirst = (attempts: Attempt[]): Attempt[] =>
@@ -38,16 +42,24 @@ function keepNewest(state: RecordingsState, count: number): void {
   );
 }
 
-const initialState: RecordingsState = { attempts: {}, trash: [] };
+const initialState: RecordingsState = {
+  attempts: {},
+  trash: [],
+  pendingFileName: null,
+};
 
 const slice = createSlice({
   name: 'recordings',
   initialState,
   reducers: {
+    fileOpened(state, { payload: fileName }: PayloadAction<string>) {
+      state.pendingFileName = fileName;
+    },
     attemptAdded(state, { payload }: PayloadAction<Attempt>) {
       // Room is made first, so the new attempt stays even under a clock that was set back.
       keepNewest(state, ATTEMPT_LIMIT - 1);
       state.attempts[payload.id] = payload;
+      state.pendingFileName = null;
     },
     filesTrashed(state, { payload }: PayloadAction<readonly string[]>) {
       state.trash.push(...payload);
@@ -57,8 +69,15 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(progressReset, state => keepNewest(state, 0)),
+    builder
+      .addCase(loaded, state => {
+        if (state.pendingFileName !== null)
+          state.trash.push(state.pendingFileName);
+        state.pendingFileName = null;
+      })
+      .addCase(progressReset, state => keepNewest(state, 0)),
 });
 
 export const recordingsReducer = slice.reducer;
-export const { attemptAdded, filesTrashed, filesDeleted } = slice.actions;
+export const { fileOpened, attemptAdded, filesTrashed, filesDeleted } =
+  slice.actions;

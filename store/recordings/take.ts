@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { MINUTE_MS, SECOND_MS } from 'core/calendar/day';
 import type { Recorder } from 'services/recorder';
 import type { AppThunk } from 'store/types';
+import { fileOpened } from './slice';
 import { keepAttempt } from './thunks';
 
 /** Longer than the slowest reading of a passage, so that only a forgotten recording is cut off. */
@@ -37,6 +38,7 @@ export const recordAttempt =
         onLevel: () => undefined,
         onInterrupted: end,
       });
+      dispatch(fileOpened(fileName));
       const startedAt = clock.monotonic();
       const limit = setTimeout(end, LONGEST_TAKE_MS);
       await ended;

@@ -1,6 +1,6 @@
 import { selectAttemptsOf } from 'store/recordings/selectors';
 import { endTake, recordAttempt } from 'store/recordings/take';
-import { openApp, settle } from 'test/support/app';
+import { openApp, relaunch, settle } from 'test/support/app';
 
 const ITEM = 'initial:b';
 
@@ -34,4 +34,25 @@ test('a take that cannot start fails alone, and the next one works', async () =>
   void app.dispatch(recordAttempt(ITEM));
   await app.dispatch(endTake());
   expect(selectAttemptsOf(app.getState(), ITEM)).toHaveLength(1);
+});
+
+test('a launch deletes the file of a recording that was in progress at exit', async () => {
+  const app = await openApp();
+  void app.dispatch(recordAttempt(ITEM));
+  await settle();
+  expect(app.services.recorder.files.size).toBe(1);
+  await relaunch(app);
+  await settle();
+  expect(app.services.recorder.files.size).toBe(0);
+  // Clears the first instance's duration timeout.
+  await app.dispatch(endTake());
+});
+
+test('a launch keeps the file of a completed recording', async () => {
+  const app = await openApp();
+  void app.dispatch(recordAttempt(ITEM));
+  await app.dispatch(endTake());
+  await relaunch(app);
+  await settle();
+  expect(app.services.recorder.files.size).toBe(1);
 });
