@@ -1,5 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from 'components/Button';
 import { Card } from 'components/Card';
@@ -13,7 +13,7 @@ import { StudyText } from 'components/StudyText';
 import { Text } from 'components/Text';
 import { useAppDispatch } from 'hooks/useStore';
 import type { ScreenProps } from 'navigation/types';
-import { beginExam } from 'store/exam/thunks';
+import { beginExam, generateNextPaper } from 'store/exam/thunks';
 import { LevelMeter } from './LevelMeter';
 import { RoomRules } from './RoomRules';
 import { useSoundCheck } from './useSoundCheck';
@@ -24,10 +24,13 @@ export function MicrophoneCheckScreen({
   const { t } = useTranslation('exam');
   const dispatch = useAppDispatch();
   const { level, denied, status, file, start } = useSoundCheck();
+  const [nextPaper] = useState(() => dispatch(generateNextPaper()));
 
   const enter = (): void => {
     if (navigation.isFocused())
-      navigation.replace(dispatch(beginExam()) ? 'ExamRoom' : 'Paywall');
+      navigation.replace(
+        dispatch(beginExam(nextPaper)) ? 'ExamRoom' : 'Paywall',
+      );
   };
   const isOver = status !== 'idle' && status !== 'listening';
   const footer =

@@ -1,5 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import { enterRoom } from 'core/exam/room';
+import type { Paper } from 'core/exam/types';
 import { makePaper } from 'core/paper/makePaper';
 import type { AppThunk } from 'store/types';
 import { admitExam } from './admission';
@@ -10,22 +11,35 @@ import { examBegun, examDiscarded } from './slice';
 
 const SEED_RANGE = 2 ** 31;
 
-/** Draws a paper and enters the room. False if an exam is under way, or nothing can pay for one. */
-export const beginExam =
-  (): AppThunk<boolean> =>
-  (dispatch, getState, { bank, clock }) => {
-    const state = getState();
-    const paidBy = dispatch(admitExam());
-    if (!paidBy || selectSitting(state)) return false;
+interface NumberedPaper {
+  seed: number;
+  number: number;
+  paper: Paper;
+}
 
-    const seed = state.exam.paperSeed ?? Math.floor(Math.random() * SEED_RANGE);
-    const number = state.exam.begunCount + 1;
+/** Generates the next exam's paper without changing state. It can exceed one frame, so call it outside press handlers. */
+export const generateNextPaper =
+  (): AppThunk<NumberedPaper> =>
+  (_dispatch, getState, { bank }) => {
+    const { paperSeed, begunCount } = getState().exam;
+    const seed = paperSeed ?? Math.floor(Math.random() * SEED_RANGE);
+    const number = begunCount + 1;
+    return { seed, number, paper: makePaper(bank, seed, number) };
+  };
+
+/** Starts an exam on `paper`. Returns false if an exam is in progress or no entitlement covers one. */
+export const beginExam =
+  ({ seed, number, paper }: NumberedPaper): AppThunk<boolean> =>
+  (dispatch, getState, { clock }) => {
+    const admission = dispatch(admitExam());
+    if (!admission || selectSitting(getState())) return false;
+
     const exam = {
-      ...paidBy,
+      ...admission,
       id: uuid(),
       number,
       startedAt: clock.now(),
-      paper: makePaper(bank, seed, number),
+      paper,
     };
     dispatch(examBegun({ exam, seed, room: enterRoom(instantOf(clock)) }));
     return true;

@@ -9,12 +9,13 @@ import {
   selectSitting,
 } from 'store/exam/selectors';
 import { checkSound } from 'store/exam/soundCheck';
-import { beginExam, discardExam } from 'store/exam/thunks';
+import { discardExam } from 'store/exam/thunks';
 import { setForeground } from 'store/lifecycle';
 import { selectDamagedCount } from 'store/saving/selectors';
 import { killAndOpen, relaunch, settle, type App } from 'test/support/app';
 import {
   answerSection,
+  beginNextExam,
   never,
   openWith,
   sitExam,
@@ -26,7 +27,7 @@ const phaseOf = (app: App) => selectRoom(app.getState())?.phase;
 
 async function inSection3() {
   const opened = await openWith(['card']);
-  opened.app.dispatch(beginExam());
+  beginNextExam(opened.app);
   await answerSection(opened.app);
   await answerSection(opened.app);
   return opened;
@@ -39,7 +40,7 @@ async function record(app: App) {
 
 test('nothing begins without a card or a membership', async () => {
   const { app } = await openWith();
-  expect(app.dispatch(beginExam())).toBe(false);
+  expect(beginNextExam(app)).toBe(false);
   expect(selectSitting(app.getState())).toBeNull();
 });
 
@@ -160,7 +161,7 @@ test('discarding an exam frees its card and deletes its recordings', async () =>
   app.dispatch(discardExam(selectSitting(app.getState())!.id));
   await settle();
   expect(app.services.recorder.files.size).toBe(0);
-  expect(app.dispatch(beginExam())).toBe(true);
+  expect(beginNextExam(app)).toBe(true);
 });
 
 test('every score is kept, but only the latest reports and their recordings', async () => {
@@ -194,4 +195,14 @@ test('the microphone check stops at its verdict, and its file does not outlive t
   await relaunch(app);
   await settle();
   expect([recorder.listener, recorder.files.size]).toEqual([null, 0]);
+});
+
+test('a launch deletes the file of a microphone check that was in progress at exit', async () => {
+  const { app } = await openWith();
+  void app.dispatch(checkSound(jest.fn(), new AbortController().signal));
+  await settle();
+  expect(app.services.recorder.files.size).toBe(1);
+  await relaunch(app);
+  await settle();
+  expect(app.services.recorder.files.size).toBe(0);
 });

@@ -10,7 +10,7 @@ import type { Scoring, ScoringOutcome, Submission } from 'services/scoring';
 import { buy } from 'store/entitlement/thunks';
 import { tellRoom } from 'store/exam/room';
 import { selectRoom, selectSitting } from 'store/exam/selectors';
-import { beginExam } from 'store/exam/thunks';
+import { beginExam, generateNextPaper } from 'store/exam/thunks';
 import { tick } from 'store/lifecycle';
 import { openApp, settle, type App } from './app';
 import { ManualClock } from './clock';
@@ -77,6 +77,9 @@ export async function wait(app: App, seconds: number): Promise<void> {
   await settle();
 }
 
+export const beginNextExam = (app: App): boolean =>
+  app.dispatch(beginExam(app.dispatch(generateNextPaper())));
+
 export async function answerSection(app: App): Promise<void> {
   await wait(app, 10);
   await wait(app, 40);
@@ -86,7 +89,7 @@ export async function answerSection(app: App): Promise<void> {
 
 /** Sits the exam under way, or else a new one, to its end, and gives its id. */
 export async function sitExam(app: App): Promise<string> {
-  if (!app.dispatch(beginExam())) app.dispatch(tellRoom({ type: 'resume' }));
+  if (!beginNextExam(app)) app.dispatch(tellRoom({ type: 'resume' }));
   const { id } = selectSitting(app.getState())!;
   for (
     let section = selectRoom(app.getState())!.section;
