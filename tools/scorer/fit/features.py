@@ -22,6 +22,7 @@ BANG_FRAMES = 150
 
 DECIMATION = 5
 PITCH_RATE = SAMPLE_RATE // DECIMATION
+PITCH_HOP = HOP // DECIMATION
 PITCH_WINDOW = 160
 HARMONIC_HERTZ = torch.arange(50, 1300, 12.5)
 LOG_PITCHES = torch.linspace(math.log(60), math.log(560), 96)
@@ -66,10 +67,13 @@ def autocorrelation_basis() -> Tensor:
     return (2 * math.pi * HARMONIC_HERTZ[:, None] * period).cos() / taper
 
 
-def low_pass(hertz: float, rate: float, reach: int) -> Tensor:
-    taps = torch.arange(-reach, reach + 1)
-    kernel = torch.sinc(2 * taps * hertz / rate) * torch.hann_window(len(taps), periodic=False)
-    return (kernel / kernel.sum())[None, None]
+def build_low_pass(cutoff_hertz: float, sample_rate: int, radius: int, hop: int) -> Tensor:
+    """Returns a windowed-sinc FIR filter as a [hop + 2 * radius, hop] Toeplitz matrix."""
+    taps = torch.arange(-radius, radius + 1)
+    window = torch.hann_window(len(taps), periodic=False)
+    kernel = torch.sinc(2 * taps * cutoff_hertz / sample_rate) * window
+    columns = [functional.pad(kernel, (offset, hop - 1 - offset)) for offset in range(hop)]
+    return torch.stack(columns, 1) / kernel.sum()
 
 
 def band_smoother() -> Tensor:
@@ -82,24 +86,39 @@ SPECTRUM_KERNELS = fourier_kernels(SPECTRUM_HERTZ, WINDOW, SAMPLE_RATE)
 HARMONIC_KERNELS = fourier_kernels(HARMONIC_HERTZ, PITCH_WINDOW, PITCH_RATE)
 MEL_FILTERS = mel_filters()
 AUTOCORRELATION = autocorrelation_basis()
-LOW_PASS = low_pass(1200, SAMPLE_RATE, 20)
-HUM_PASS = low_pass(74, PITCH_RATE, 220)
-BETWEEN = torch.arange(DECIMATION) / DECIMATION
+DECIMATION_FILTER = build_low_pass(1200, SAMPLE_RATE, 20, HOP)[:, ::DECIMATION].contiguous()
+HUM_FILTER = build_low_pass(74, PITCH_RATE, 220, PITCH_HOP * BLOCK_FRAMES)
+INTERPOLATION_WEIGHTS = torch.arange(DECIMATION) / DECIMATION
 BAND_SMOOTHER = band_smoother()
 # A voice correlates at every multiple of its period; the shortest is the pitch.
 OCTAVE_PREFERENCE = 1 + 0.035 * (LOG_PITCHES - LOG_PITCHES[-1])
 PITCH_MOVES = (-(LOG_PITCHES[:, None] - LOG_PITCHES).abs() / 0.08).exp() + 1e-4
 
 
-def slowed(samples: Tensor) -> Tensor:
-    """The samples at PITCH_RATE."""
-    return functional.conv1d(samples[None, None], LOW_PASS, stride=DECIMATION, padding=20)
+def apply_kernels(samples: Tensor, kernels: Tensor, hop: int) -> Tensor:
+    """Multiplies centred, overlapping frames of `samples` by `kernels`, one row per `hop`.
+
+    conv1d is slower: in WebAssembly with a stride, and in PyTorch with a single channel.
+    """
+    width = len(kernels)
+    later_hops, left_padding = math.ceil(width / hop) - 1, (width - hop) // 2
+    padding = left_padding, later_hops * hop - left_padding
+    hops = functional.pad(samples, padding).reshape(-1, hop)
+    shifted = [hops[shift : shift - later_hops or None] for shift in range(later_hops + 1)]
+    return torch.cat(shifted, 1)[:, :width] @ kernels
 
 
-def without_hum(samples: Tensor) -> Tensor:
-    """Mains hum would pass for a very low voice, and shift every tone."""
-    hum = functional.conv1d(slowed(samples), HUM_PASS, padding=220).reshape(-1, 1)
-    return (samples.reshape(-1, DECIMATION) - hum - (hum.roll(-1, 0) - hum) * BETWEEN).flatten()
+def decimate_samples(samples: Tensor) -> Tensor:
+    """Resamples from SAMPLE_RATE to PITCH_RATE."""
+    return apply_kernels(samples, DECIMATION_FILTER, HOP).flatten()
+
+
+def remove_hum(samples: Tensor) -> Tensor:
+    """Subtracts mains hum, which the pitch tracker would detect as a low fundamental."""
+    hum = apply_kernels(decimate_samples(samples), HUM_FILTER, PITCH_HOP * BLOCK_FRAMES)
+    hum = hum.reshape(-1, 1)
+    upsampled_hum = hum + (hum.roll(-1, 0) - hum) * INTERPOLATION_WEIGHTS
+    return samples - upsampled_hum.flatten()
 
 
 def amplitudes(samples: Tensor) -> Tensor:
@@ -115,12 +134,8 @@ def speech_level(samples: Tensor) -> Tensor:
     return ((amplitude * amplitude.log()).sum() / amplitude.sum()).exp()
 
 
-def power_spectra(samples: Tensor, kernels: Tensor, width: int, hop: int) -> Tensor:
-    """Frames are cut by slicing, since a strided convolution is slow in WebAssembly."""
-    later_hops, lead = math.ceil(width / hop) - 1, (width - hop) // 2
-    hops = functional.pad(samples, (lead, later_hops * hop - lead)).reshape(-1, hop)
-    shifted = [hops[shift : shift - later_hops or None] for shift in range(later_hops + 1)]
-    parts = torch.cat(shifted, 1)[:, :width] @ kernels
+def compute_power_spectra(samples: Tensor, kernels: Tensor, hop: int) -> Tensor:
+    parts = apply_kernels(samples, kernels, hop)
     real, imaginary = (parts * parts).chunk(2, 1)
     return real + imaginary
 
@@ -136,8 +151,7 @@ def neighbour_support(likelihood: Tensor, shift: int) -> Tensor:
 
 def track_pitch(samples: Tensor) -> tuple[Tensor, Tensor]:
     """Each frame's log pitch, and how periodic the frame is at that pitch."""
-    slow = slowed(samples).flatten()
-    power = power_spectra(slow, HARMONIC_KERNELS, PITCH_WINDOW, HOP // DECIMATION)
+    power = compute_power_spectra(decimate_samples(samples), HARMONIC_KERNELS, PITCH_HOP)
     # Compression keeps one strong harmonic from passing for the pitch.
     power = (power * power.sqrt()).sqrt()
     energy = power.sum(1, keepdim=True)
@@ -155,9 +169,9 @@ def track_pitch(samples: Tensor) -> tuple[Tensor, Tensor]:
 
 def measure(samples: Tensor, filters: Tensor = MEL_FILTERS) -> Measures:
     """The length of `samples` is a multiple of HOP * BLOCK_FRAMES."""
-    samples = without_hum(samples)
+    samples = remove_hum(samples)
     samples = samples * (SPEECH_LEVEL / speech_level(samples))
-    log_mel = (power_spectra(samples, SPECTRUM_KERNELS, WINDOW, HOP) @ filters + 1e-7).log()
+    log_mel = (compute_power_spectra(samples, SPECTRUM_KERNELS, HOP) @ filters + 1e-7).log()
     is_speech = amplitudes(samples) > SPEECH_LEVEL * SPEECH_FLOOR
     return Measures(log_mel, *track_pitch(samples), is_speech.float())
 
