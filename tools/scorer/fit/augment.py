@@ -9,29 +9,31 @@ from scipy import signal
 
 UNVOICED_PERIOD = 80
 LONGEST_PERIOD = 320
+MIN_VOICED_PERIODICITY = 0.55
 
 
 @numba.njit(fastmath=True)
-def shift_pitch(samples: Floats, log_pitch: Floats, periodicity: Floats, factor: float) -> Floats:
-    """Pitch-synchronous overlap-add: moves the pitch, and keeps the formants and the timing."""
+def shift_pitch(samples: Floats, log_pitch: Floats, periodicity: Floats, factors: Floats) -> Floats:
+    """Multiplies each voiced frame's pitch by its factor (PSOLA). Keeps formants and timing."""
     shifted = np.zeros_like(samples)
     polarity = np.sign((samples**3).sum())
     pulse = LONGEST_PERIOD
     position = float(LONGEST_PERIOD)
     while position < len(samples) - 3 * LONGEST_PERIOD:
         target = round(position)
-        if periodicity[target // HOP] > 0.55:
-            period = SAMPLE_RATE / np.exp(log_pitch[target // HOP])
+        frame = target // HOP
+        if periodicity[frame] > MIN_VOICED_PERIODICITY:
+            period, factor = SAMPLE_RATE / np.exp(log_pitch[frame]), factors[frame]
             while pulse < target - period / 2:
                 first = pulse + int(0.85 * period)
                 pulse = first + int(
                     (polarity * samples[first : first + int(0.32 * period)]).argmax()
                 )
-            reach, gain, stride = int(period * min(1, 1.4 / factor)), factor**-0.3, period / factor
+            radius, gain, stride = int(period * min(1, 1.4 / factor)), factor**-0.3, period / factor
         else:
-            pulse, reach, gain, stride = target, UNVOICED_PERIOD, 1.0, UNVOICED_PERIOD
-        for offset in range(-reach, reach):
-            fade = 1 - abs(offset) / reach
+            pulse, radius, gain, stride = target, UNVOICED_PERIOD, 1.0, UNVOICED_PERIOD
+        for offset in range(-radius, radius):
+            fade = 1 - abs(offset) / radius
             shifted[target + offset] += gain * samples[pulse + offset] * fade**2 * (3 - 2 * fade)
         position += stride
     return shifted

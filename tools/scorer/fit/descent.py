@@ -1,4 +1,4 @@
-"""Gradient descent for a set time, with one single-threaded process a core."""
+"""Gradient descent for a set time, in WORKER_COUNT single-threaded processes."""
 
 import multiprocessing
 import time
@@ -6,13 +6,14 @@ from pathlib import Path
 
 import torch
 from corpus import Voice
-from examples import Examples
+from examples import ExampleSampler
 from loss import Loss
 from muon import Muon
 from network import Network
 from torch import Tensor
 
-WORKERS = 2
+# The learning rate is set for this batch size.
+WORKER_COUNT = 4
 EXAMPLES_PER_WORKER = 9
 PEAK_RATE = 2.2e-3
 MERGER_RATE = 40.0
@@ -35,11 +36,11 @@ class Descent:
         self.checkpoint = checkpoint
         self.loss = Loss(voices).share_memory()
         self.gradients = {
-            weight: torch.zeros(WORKERS, *weight.shape).share_memory_()  # type: ignore[no-untyped-call]
+            weight: torch.zeros(WORKER_COUNT, *weight.shape).share_memory_()  # type: ignore[no-untyped-call]
             for weight in [*network.parameters(), self.loss.merger_log_odds]
         }
         self.progress = multiprocessing.Value("d", 0.0)
-        self.barrier = multiprocessing.Barrier(WORKERS, timeout=300)
+        self.barrier = multiprocessing.Barrier(WORKER_COUNT, timeout=300)
 
     def share_gradients(self, worker: int) -> None:
         torch.nn.utils.clip_grad_norm_(self.network.parameters(), 3, error_if_nonfinite=True)
@@ -51,9 +52,9 @@ class Descent:
 
     def work(self, worker: int, seconds: float, seed: int) -> None:
         torch.manual_seed(seed + worker)
-        examples = Examples(self.voices, seed + worker)
+        sampler = ExampleSampler(self.voices, seed + worker)
         by_size = sorted(self.network.named_parameters(), key=lambda named: named[1].numel())
-        mine = by_size[worker::WORKERS]
+        mine = by_size[worker::WORKER_COUNT]
         muon = Muon([weight for name, weight in mine if is_hidden_matrix(name, weight)])
         others = [weight for name, weight in mine if not is_hidden_matrix(name, weight)]
         adam = torch.optim.AdamW(others, betas=(0.9, 0.98), weight_decay=0.02, fused=True)
@@ -63,7 +64,8 @@ class Descent:
             rate = PEAK_RATE * min(1, step / WARM_UP_STEPS, (1 - progress) / DECAYING_SHARE)
             self.network.zero_grad()
             self.loss.zero_grad()
-            terms = self.loss(self.network, [examples.draw() for _ in range(EXAMPLES_PER_WORKER)])
+            batch = [sampler.sample_example() for _ in range(EXAMPLES_PER_WORKER)]
+            terms = self.loss(self.network, batch)
             terms.sum().backward()
             self.share_gradients(worker)
             adam.param_groups[0]["lr"] = rate
@@ -87,7 +89,7 @@ class Descent:
         fork = multiprocessing.get_context("fork")
         workers = [
             fork.Process(target=self.work, args=(worker, 60 * minutes, seed))
-            for worker in range(WORKERS)
+            for worker in range(WORKER_COUNT)
         ]
         for process in workers:
             process.start()

@@ -1,13 +1,13 @@
-"""Draws training examples: a few seconds of one voice, rearranged and disguised."""
+"""Samples training examples: augmented features and labels for a few seconds of one voice."""
 
-from collections.abc import Iterator
+from collections import Counter
 from typing import NamedTuple
 
 import numpy as np
 import soxr
 import torch
-from augment import coloured_noise, creak, distraction, random_curve, room_response, shift_pitch
-from corpus import NO_SYLLABLE, Clip, Floats, Indexes, Voice
+from augment import coloured_noise, random_curve, room_response, shift_pitch
+from corpus import Floats, Indexes, Voice
 from features import (
     BLOCK_FRAMES,
     HOP,
@@ -22,30 +22,19 @@ from features import (
 )
 from network import FRAMES_PER_STEP
 from scipy import signal
-from sounds import FINALS, SILENCE, Sound
+from segments import SamplingMode, SegmentSampler, normalise_weights
+from sounds import Sound
 from torch import Tensor
 
-FRAMES = 448
-STEPS = FRAMES // FRAMES_PER_STEP
-LOW_VOICE = np.log(170)
+FRAME_COUNT = 448
+STEP_COUNT = FRAME_COUNT // FRAMES_PER_STEP
+# Extra source frames, which resampling and pitch shifting may truncate.
+PADDING_FRAMES = 12
+LOW_VOICE_LOG_PITCH = np.log(170)
 LOG_WARPS = np.linspace(-0.2, 0.22, 22)
-# A syllable of running speech can pass for a lone one from this many frames up.
-LONE_FRAMES = 20
-# Where in a syllable the third and fourth tones are lowest, by the tone's index.
-CREAK_CENTRES = {2: (0.5, 0.8), 3: (0.85, 1.0)}
-NOISE_SAMPLES = 2**19
-# Levels are relative, so a recording with nobody in it looks unlike any pause.
-SPEECHLESS_SHARE = 0.008
-
-
-class Stretch(NamedTuple):
-    """Samples, with four values for each of their 10 ms frames."""
-
-    samples: Floats
-    log_pitch: Floats
-    periodicity: Floats
-    state: Indexes
-    syllable: Indexes
+NOISE_LENGTH = 2**19
+MODE_PROBABILITIES: dict[SamplingMode, float] = {"clips": 0.6, "cut": 0.17, "resynthesised": 0.23}
+MIN_CUTTABLE_SYLLABLES = 30
 
 
 class Example(NamedTuple):
@@ -54,166 +43,109 @@ class Example(NamedTuple):
     # For each step, an index into `sounds`.
     syllable: Indexes
     sounds: list[Sound]
-    voice: int
+    voice_index: int
+    # The kind of speech whose syllable frequencies the example follows.
+    kind: str
 
 
-def voice_weight(voice: Voice) -> float:
-    """Long speakers are damped, so that the many short ones are heard."""
+def get_voice_weight(voice: Voice) -> float:
+    """Grows sublinearly with a sentence voice's duration, for more speaker diversity."""
     seconds = sum(len(clip.samples) for clip in voice.clips) / SAMPLE_RATE
     if voice.kind == "sentence":
         return float(min(seconds, 150 * (seconds / 150) ** 0.6))
     return len(voice.clips) * (1.2 if voice.kind == "syllable" else 0.65)
 
 
-def clip_odds(voice: Voice) -> Floats:
-    """Favours the clips with the hardest sounds: erhua, and in against ing."""
-    weights = [
-        np.mean(
-            [1 + 15 * sound.rhotic + (FINALS[sound.final][:2] == "in") for sound in clip.sounds]
-        )
-        for clip in voice.clips
-    ]
-    return np.asarray(np.divide(weights, np.sum(weights)))
-
-
-def pause(samples: Floats) -> Stretch:
-    frames = len(samples) // HOP
-    unvoiced = np.zeros(frames, np.float32)
-    return Stretch(
-        samples, unvoiced, unvoiced, np.full(frames, SILENCE), np.full(frames, NO_SYLLABLE)
-    )
-
-
-def excerpt(clip: Clip, first: int, end: int, syllables_before: int) -> Stretch:
-    syllable = clip.syllable[first:end]
-    return Stretch(
-        clip.samples[first * HOP : end * HOP].copy(),
-        clip.log_pitch[first:end],
-        clip.periodicity[first:end],
-        clip.state[first:end],
-        np.where(syllable == NO_SYLLABLE, NO_SYLLABLE, syllable + syllables_before),
-    )
-
-
-class Examples:
+class ExampleSampler:
     def __init__(self, voices: list[Voice], seed: int) -> None:
-        self.voices = voices
         self.random = np.random.default_rng(seed)
-        weights = np.array([voice_weight(voice) for voice in voices])
-        self.voice_odds = weights / weights.sum()
-        self.clip_odds = [clip_odds(voice) for voice in voices]
+        counts = Counter(sound for voice in voices for clip in voice.clips for sound in clip.sounds)
+        self.samplers = [SegmentSampler(voice, counts, self.random) for voice in voices]
+        self.voice_probabilities = normalise_weights([get_voice_weight(voice) for voice in voices])
         self.filters = [mel_filters(float(np.exp(warp))) for warp in LOG_WARPS]
-        self.noises = [coloured_noise(self.random, NOISE_SAMPLES) for _ in range(24)]
+        self.noises = [coloured_noise(self.random, NOISE_LENGTH) for _ in range(24)]
         self.rooms = [room_response(self.random) for _ in range(300)]
 
-    def silence(self, most_frames: int) -> Stretch:
-        return pause(np.zeros(self.random.integers(2, most_frames) * HOP, np.float32))
+    def sample_mode(self, sampler: SegmentSampler) -> SamplingMode:
+        if len(sampler.spans) < MIN_CUTTABLE_SYLLABLES:
+            return "clips"
+        modes = list(MODE_PROBABILITIES)
+        return modes[self.random.choice(len(modes), p=list(MODE_PROBABILITIES.values()))]
 
-    def weaken_ending(self, stretch: Stretch, sound: Sound) -> Stretch:
-        """Before a pause, a third tone often breaks in the middle and a fourth dies away."""
-        frames = np.flatnonzero(stretch.syllable == stretch.syllable.max())
-        if sound.tone in CREAK_CENTRES and self.random.random() < 0.4:
-            syllable = stretch.samples[frames[0] * HOP : (frames[-1] + 1) * HOP]
-            centre = self.random.uniform(*CREAK_CENTRES[sound.tone])
-            syllable *= creak(self.random, len(syllable), centre)
-        return stretch
+    def sample_log_stretch(self, voice: Voice, mode: SamplingMode) -> float:
+        """Candidates read more slowly than the corpus's sentences, and faster than its lists."""
+        if voice.kind == "sentence":
+            bounds = (-0.15, 0.3) if mode == "clips" else (-0.1, 0.9)
+        elif voice.log_pitch < LOW_VOICE_LOG_PITCH:
+            bounds = -0.45, 0.7
+        else:
+            bounds = (-0.8, 0.5) if voice.kind == "syllable" else (-0.55, 0.25)
+        return self.random.uniform(*bounds)
 
-    def lone_syllables(self, clip: Clip, before: int) -> Iterator[Stretch]:
-        """Only three voices read lone syllables, so more are cut from running speech."""
-        for position in self.random.permutation(len(clip.pinyin)):
-            frames = np.flatnonzero(clip.syllable == position)
-            if len(frames) >= LONE_FRAMES:
-                stretch = excerpt(clip, frames[0], frames[-1] + 1, before)
-                fade = self.random.integers(200, 900)
-                stretch.samples[:80] *= np.linspace(0, 1, 80)
-                stretch.samples[-fade:] *= np.linspace(1, 0, fade)
-                yield self.weaken_ending(stretch, clip.sounds[position])
-                yield self.silence(12)
+    def sample_time_warp(self, stretch: float) -> Floats:
+        """Returns each output frame's position in source frames, at a locally varying tempo."""
+        rates = np.exp(random_curve(self.random, FRAME_COUNT, FRAME_COUNT // 12, 0.22))
+        return np.asarray((rates.cumsum() - rates[0]) / stretch, np.float32)
 
-    def whole_clip(self, clip: Clip, before: int) -> Iterator[Stretch]:
-        spoken = np.flatnonzero(clip.syllable != NO_SYLLABLE)
-        first = max(0, spoken[0] - self.random.integers(1, 8))
-        end = spoken[-1] + self.random.integers(2, 10)
-        if not before:
-            first += self.random.integers(max(1, end - first - FRAMES // 2))
-        yield self.silence(60 if self.random.random() < 0.05 else 14)
-        yield self.weaken_ending(excerpt(clip, first, end, before), clip.sounds[-1])
-
-    def arrange(self, voice: int, frames: int, is_cut: bool) -> tuple[Stretch, list[Sound]]:
-        clips = self.voices[voice].clips
-        stretches = [self.silence(8)]
-        if self.random.random() < SPEECHLESS_SHARE:
-            stretches.append(pause(distraction(self.random, frames) * (self.random.random() < 0.6)))
-        sounds: list[Sound] = []
-        while sum(len(stretch.state) for stretch in stretches) < frames:
-            clip = clips[self.random.choice(len(clips), p=self.clip_odds[voice])]
-            for stretch in (self.lone_syllables if is_cut else self.whole_clip)(clip, len(sounds)):
-                stretch.samples[:] *= self.random.uniform(0.45, 1)
-                stretches.append(stretch)
-            sounds += clip.sounds
-        if self.random.random() < 0.12:
-            noise = pause(distraction(self.random, int(self.random.integers(10, 110))))
-            stretches.insert(self.random.integers(len(stretches)), noise)
-        joined = Stretch(*map(np.concatenate, zip(*stretches, strict=True)))
-        return joined._replace(samples=joined.samples[: frames * HOP]), sounds
-
-    def record(self, samples: Floats, speed: float, log_warp: float) -> Measures:
-        """Plays the samples at another speed in a noisy room, and measures them."""
+    def simulate_recording(self, samples: Floats, speed: float, log_warp: float) -> Measures:
+        """Resamples by `speed`, adds reverberation and noise, and measures with warped filters."""
         samples = soxr.resample(samples, round(SAMPLE_RATE * speed), SAMPLE_RATE, "MQ")
         samples = samples[: len(samples) - len(samples) % (HOP * BLOCK_FRAMES)]
         if self.random.random() < 0.3:
             room = self.rooms[self.random.integers(len(self.rooms))]
             samples = signal.oaconvolve(samples, room)[: len(samples)]
         noise = self.noises[self.random.integers(len(self.noises))]
-        noise = noise[self.random.integers(NOISE_SAMPLES - len(samples)) :][: len(samples)]
+        noise = noise[self.random.integers(NOISE_LENGTH - len(samples)) :][: len(samples)]
         clean = torch.from_numpy(samples)
         gain = speech_level(clean) * 10 ** (-self.random.uniform(12, 58) / 20)
         filters = self.filters[np.abs(LOG_WARPS - log_warp).argmin()]
         return measure(clean + gain * torch.from_numpy(noise), filters)
 
-    def disguise(self, measures: Measures, times: Tensor, log_pitch: float) -> Tensor:
-        """Features at another tempo and pitch range, through another microphone."""
-        colour = torch.from_numpy(random_curve(self.random, MEL_BANDS, 8, 0.3))
-        spectrum = mean_spectrum(measures) + colour
-        before, share = times.long(), times.frac()
-        log_mel = measures.log_mel[before].lerp(measures.log_mel[before + 1], share[:, None])
-        pitch, *rest = (track[before].lerp(track[before + 1], share) for track in measures[1:])
+    def augment_features(self, measures: Measures, times: Tensor, log_pitch: float) -> Tensor:
+        """Interpolates at `times`, perturbs pitch range and frequency response, and masks bands."""
+        response = torch.from_numpy(random_curve(self.random, MEL_BANDS, 8, 0.3))
+        spectrum = mean_spectrum(measures) + response
+        index, fraction = times.long(), times.frac()
+        log_mel = measures.log_mel[index].lerp(measures.log_mel[index + 1], fraction[:, None])
+        pitch, *rest = (track[index].lerp(track[index + 1], fraction) for track in measures[1:])
         pitch = (pitch - log_pitch) * np.exp(self.random.uniform(-0.35, 0.4))
-        misjudged = torch.tensor(self.random.normal(0, 0.045))
-        features = normalise(Measures(log_mel, pitch, *rest), spectrum, misjudged)
+        # Over a section, a speaker's pitch register drifts around the recording's mean.
+        drift = random_curve(self.random, FRAME_COUNT, 4, 0.04) + self.random.normal(0, 0.06)
+        features = normalise(Measures(log_mel, pitch, *rest), spectrum, torch.from_numpy(drift))
         for width in self.random.integers(0, 7, 2):
-            first = self.random.integers(MEL_BANDS - width + 1)
-            features[:, first : first + width] = 0
+            first_band = self.random.integers(MEL_BANDS - width + 1)
+            features[:, first_band : first_band + width] = 0
         return features
 
-    def log_lengthening(self, voice: Voice, is_cut: bool) -> float:
-        """Candidates read more slowly than the corpus's sentences, and faster than its lists."""
-        if voice.kind == "sentence":
-            return self.random.uniform(0, 0.75) if is_cut else self.random.uniform(-0.15, 0.3)
-        if voice.log_pitch < LOW_VOICE:
-            return self.random.uniform(-0.35, 0.5)
-        return self.random.uniform(-0.7 if voice.kind == "syllable" else -0.55, 0.25)
-
-    def draw(self) -> Example:
+    def sample_example(self) -> Example:
         random = self.random
-        index = int(random.choice(len(self.voices), p=self.voice_odds))
-        voice = self.voices[index]
-        is_cut = voice.kind != "syllable" and len(voice.clips) > 3 and random.random() < 0.28
+        voice_index = int(random.choice(len(self.samplers), p=self.voice_probabilities))
+        sampler = self.samplers[voice_index]
+        voice, mode = sampler.voice, self.sample_mode(sampler)
+        times = self.sample_time_warp(np.exp(self.sample_log_stretch(voice, mode)))
+        segment, sounds = sampler.sample_waveform(int(times[-1]) + PADDING_FRAMES, mode)
+
         # Most of the corpus is men and most candidates are women, so low voices are mostly raised.
-        is_low = voice.log_pitch < LOW_VOICE
+        is_low = voice.log_pitch < LOW_VOICE_LOG_PITCH
         log_speed = random.uniform(-0.1, 0.22) if is_low else random.uniform(-0.2, 0.15)
         speed = round(40 * np.exp(log_speed)) / 40
         log_tract = random.uniform(-0.08, 0.16) if is_low else random.uniform(-0.18, 0.1)
-        lengthening = np.exp(self.log_lengthening(voice, is_cut))
-        stretch, sounds = self.arrange(index, int(FRAMES / lengthening) + 12, is_cut)
-        samples, log_pitch = stretch.samples, voice.log_pitch + np.log(speed)
-        if random.random() < 0.25:
-            goal = random.uniform(np.log(180 if is_low else 120), np.log(320))
-            shift = np.clip(goal - log_pitch, -0.5, 0.85)
-            samples = shift_pitch(samples, stretch.log_pitch, stretch.periodicity, np.exp(shift))
+        log_pitch = voice.log_pitch + np.log(speed)
+        log_factors = segment.target_log_pitch - segment.log_pitch
+        if random.random() < (0.6 if mode == "resynthesised" else 0.25):
+            target = random.uniform(np.log(180 if is_low else 120), np.log(320))
+            shift = np.clip(target - log_pitch, -0.5, 0.85)
+            log_factors += shift
             log_pitch += shift
             log_tract = random.uniform(0.06, 0.22) if is_low else log_tract
-        measures = self.record(samples, speed, log_tract - np.log(speed))
-        features = self.disguise(measures, torch.arange(FRAMES) / (lengthening * speed), log_pitch)
-        heard = (((np.arange(STEPS) + 0.25) * FRAMES_PER_STEP) / lengthening + 0.5).astype(int)
-        return Example(features, stretch.state[heard], stretch.syllable[heard], sounds, index)
+        samples = segment.samples
+        if log_factors.any():
+            factors = np.exp(log_factors)
+            samples = shift_pitch(samples, segment.log_pitch, segment.periodicity, factors)
+
+        measures = self.simulate_recording(samples, speed, log_tract - np.log(speed))
+        features = self.augment_features(measures, torch.from_numpy(times / speed), log_pitch)
+        frames = times.reshape(STEP_COUNT, FRAMES_PER_STEP).mean(1).round().astype(int)
+        labels = segment.state[frames], segment.syllable[frames]
+        kind = voice.kind if mode == "clips" else "syllable"
+        return Example(features, *labels, sounds, voice_index, kind)

@@ -8,7 +8,7 @@ Common syllables would also win by being common, so the loss adds their frequenc
 import numpy as np
 import torch
 from corpus import NO_SYLLABLE, Voice
-from examples import STEPS, Example
+from examples import STEP_COUNT, Example
 from network import Network
 from sounds import (
     FINALS,
@@ -50,15 +50,19 @@ def mix(meant: Tensor, said: Tensor, log_odds: Tensor) -> Tensor:
     return torch.logaddexp(meant, said + log_odds) - functional.softplus(log_odds)
 
 
-def whole_syllables(examples: list[Example]) -> Tensor:
-    """Rows of start, end, initial, final, tone, rhotic and voice, with steps counted throughout."""
+def collect_syllable_rows(examples: list[Example]) -> Tensor:
+    """Returns start, end, initial, final, tone, rhotic, voice and kind per complete syllable.
+
+    Start and end index the steps of the flattened batch.
+    """
     rows = []
-    for position, example in enumerate(examples):
+    for example_index, example in enumerate(examples):
+        offset, kind = example_index * STEP_COUNT, KINDS.index(example.kind)
         for syllable in np.setdiff1d(example.syllable, [NO_SYLLABLE]):
             steps = np.flatnonzero(example.syllable == syllable)
-            if len(steps) > 3 and steps[0] > 0 and steps[-1] < STEPS - 1:
-                span = position * STEPS + steps[0], position * STEPS + steps[-1] + 1
-                rows.append([*span, *example.sounds[syllable], example.voice])
+            if len(steps) > 3 and steps[0] > 0 and steps[-1] < STEP_COUNT - 1:
+                span = offset + steps[0], offset + steps[-1] + 1
+                rows.append([*span, *example.sounds[syllable], example.voice_index, kind])
     return torch.from_numpy(np.array(rows))
 
 
@@ -83,7 +87,9 @@ class Loss(nn.Module):
 
     def frame_loss(self, network: Network, encoded: Tensor, examples: list[Example]) -> Tensor:
         state = torch.cat([torch.from_numpy(example.state) for example in examples])
-        voice = torch.tensor([example.voice for example in examples]).repeat_interleave(STEPS)
+        voice = torch.tensor([example.voice_index for example in examples]).repeat_interleave(
+            STEP_COUNT
+        )
         scores = network.states(encoded).log_softmax(1)
         meant, said = scores.gather(1, torch.stack([state, STATE_PARTNER[state]], 1)).T
         heard = mix(meant, said, self.merger_log_odds.detach()[voice, STATE_PART[state]])
@@ -93,13 +99,13 @@ class Loss(nn.Module):
     def syllable_losses(self, network: Network, encoded: Tensor, rows: Tensor) -> list[Tensor]:
         """The whole syllable, each part against its partner alone, and erhua."""
         verdict = network.judge(encoded, rows[:, :2] + torch.randint(-1, 2, (len(rows), 2)))
-        initial, final, tone, rhotic, voice = rows[:, 2:].T
+        initial, final, tone, rhotic, voice, kind = rows[:, 2:].T
         parts = torch.cat([verdict.initial, verdict.final], 1)
         parts = mix(parts, parts[:, PART_PARTNER], self.merger_log_odds[voice])
         doubt = (TONE_DOUBT[self.kind[voice], None] / TONE_COUNT).log()
         tones = mix(verdict.tone, verdict.tone.logsumexp(1, keepdim=True), doubt)
         bases = parts[:, self.initials] + parts[:, len(INITIALS) + self.finals]
-        scores = bases[:, :, None] + tones[:, None] + self.log_frequency[self.kind[voice]]
+        scores = bases[:, :, None] + tones[:, None] + self.log_frequency[kind]
         target = self.base[initial, final] * TONE_COUNT + tone
         meant = torch.stack([initial, len(INITIALS) + final], 1)
         lead = parts.gather(1, meant) - parts.gather(1, PART_PARTNER[meant])
@@ -115,6 +121,6 @@ class Loss(nn.Module):
         """The four weighted terms of the loss."""
         features = torch.stack([example.features for example in examples])
         encoded = network.encoder(features).flatten(0, 1)
-        syllables = self.syllable_losses(network, encoded, whole_syllables(examples))
+        syllables = self.syllable_losses(network, encoded, collect_syllable_rows(examples))
         terms = torch.stack([self.frame_loss(network, encoded, examples), *syllables])
         return terms * torch.tensor([0.8, 0.6, 0.5, 0.3])

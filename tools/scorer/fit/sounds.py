@@ -19,7 +19,8 @@ TONE_COUNT = 5
 SILENCE = 0
 ONSET_STATES = 2
 FINAL_STATES = 3
-RHOTIC = 1 + ONSET_STATES * len(ONSETS) + FINAL_STATES * len(FINALS)
+FIRST_FINAL_STATE = 1 + ONSET_STATES * len(ONSETS)
+RHOTIC = FIRST_FINAL_STATE + FINAL_STATES * len(FINALS)
 STATE_COUNT = RHOTIC + 1
 
 MERGED_INITIALS = [("z", "zh"), ("c", "ch"), ("s", "sh"), ("n", "l"), ("f", "h")]
@@ -73,7 +74,7 @@ def onset_states(onset: str) -> list[int]:
 
 
 def final_states(final: str) -> list[int]:
-    first = 1 + ONSET_STATES * len(ONSETS) + FINAL_STATES * FINALS.index(final)
+    first = FIRST_FINAL_STATE + FINAL_STATES * FINALS.index(final)
     return list(range(first, first + FINAL_STATES))
 
 
