@@ -10,6 +10,8 @@ from sounds import FINALS, RHOTIC, SILENCE, final_states, states
 
 # Clips are trimmed, so each is heard with this many frames of faint noise around it.
 MARGIN = 12
+MARGIN_STEPS = MARGIN // FRAMES_PER_STEP
+MARGIN_SILENCE_SCORE = 1000.0
 FAINT_NOISE = 5e-4
 ENDINGS = [RHOTIC, *(final_states(final)[-1] for final in FINALS)]
 
@@ -62,6 +64,8 @@ def align_voice(voice: Voice, network: Network) -> None:
         scores = network.states(network.encoder(features[None]))[0].log_softmax(1)
         # Erhua is too rare for a young model to place, so any ending may stand for it.
         scores[:, RHOTIC] = scores[:, ENDINGS].logsumexp(1)
+        # The padding is discarded below, so no syllable may be aligned to it.
+        scores[:MARGIN_STEPS, SILENCE] = scores[-MARGIN_STEPS:, SILENCE] = MARGIN_SILENCE_SCORE
         state, syllable = chain(clip)
         path = best_path(scores.numpy(), state).repeat(FRAMES_PER_STEP)[MARGIN:-MARGIN]
         clip.state, clip.syllable = state[path], syllable[path]

@@ -2,6 +2,7 @@
 
 import multiprocessing
 import time
+from multiprocessing import connection
 from pathlib import Path
 
 import torch
@@ -93,6 +94,10 @@ class Descent:
         ]
         for process in workers:
             process.start()
+        # If one worker exits early, the others would block at the barrier until its timeout.
+        connection.wait([process.sentinel for process in workers])
+        if self.progress.value < 1:
+            self.barrier.abort()
         for process in workers:
             process.join()
         if any(process.exitcode for process in workers):
