@@ -21,6 +21,7 @@ MERGER_RATE = 40.0
 WARM_UP_STEPS = 60
 DECAYING_SHARE = 0.8
 REPORT_STEPS = 200
+SNAPSHOT_STEPS = 5 * REPORT_STEPS
 OUTPUT_LAYERS = ("states", "tones", "judge.attention", "judge.classify.3")
 
 
@@ -84,6 +85,8 @@ class Descent:
     def report(self, step: int, terms: Tensor) -> None:
         print(f"{self.progress.value:.0%}, step {step}, loss {terms.numpy().round(3)}", flush=True)
         torch.save(self.network.state_dict(), self.checkpoint)
+        if step % SNAPSHOT_STEPS == 0:
+            torch.save(self.network.state_dict(), self.checkpoint.with_suffix(f".{step}.pt"))
 
     def run(self, minutes: float) -> None:
         seed = int(torch.randint(2**30, ()))

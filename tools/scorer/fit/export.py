@@ -1,8 +1,9 @@
-"""Writes a checkpoint as the two ONNX graphs and the table of sounds that the scorer loads."""
+"""Averages checkpoints, and writes the ONNX graphs and the sound table that the scorer loads."""
 
 import argparse
 import json
 from pathlib import Path
+from typing import BinaryIO
 
 import torch
 from features import SAMPLE_RATE, is_voiced, mean_log_pitch, mean_spectrum, measure, normalise
@@ -55,20 +56,27 @@ def write_sounds(to: Path) -> None:
     to.write_text(json.dumps(sounds) + "\n")
 
 
+def average_checkpoints(files: list[BinaryIO]) -> dict[str, Tensor]:
+    """The mean of a run's checkpoints overfits less than its last checkpoint."""
+    states = [torch.load(file) for file in files]
+    return {name: torch.stack([state[name] for state in states]).mean(0) for name in states[0]}
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoint", type=argparse.FileType("rb"))
-    parser.add_argument("folder", type=Path, help="usually functions/model")
+    parser.add_argument("checkpoints", type=argparse.FileType("rb"), nargs="+")
+    parser.add_argument("output_directory", type=Path, help="usually functions/model")
     arguments = parser.parse_args()
     network = Network()
-    network.load_state_dict(torch.load(arguments.checkpoint))
-    folder: Path = arguments.folder
-    folder.mkdir(parents=True, exist_ok=True)
+    network.load_state_dict(average_checkpoints(arguments.checkpoints))
+    output_directory: Path = arguments.output_directory
+    output_directory.mkdir(parents=True, exist_ok=True)
     recording = {"samples": torch.randn(2 * SAMPLE_RATE)}
-    write_graph(Listener(network), recording, ["encoded", "states"], folder / "encoder.onnx")
+    encoder_outputs = ["encoded", "states"]
+    write_graph(Listener(network), recording, encoder_outputs, output_directory / "encoder.onnx")
     syllables = {"encoded": torch.randn(40, WIDTH), "spans": torch.tensor([[0.0, 9], [9, 30]])}
-    write_graph(network.judge, syllables, list(Verdict._fields), folder / "judge.onnx")
-    write_sounds(folder / "sounds.json")
+    write_graph(network.judge, syllables, list(Verdict._fields), output_directory / "judge.onnx")
+    write_sounds(output_directory / "sounds.json")
 
 
 if __name__ == "__main__":
