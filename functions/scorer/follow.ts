@@ -3,7 +3,7 @@ import { parseSyllable, type Syllable } from 'core/pinyin/syllable';
 import { align, type Utterance } from './align';
 import type { FileSpan, Hearing } from './listen';
 import { mean } from './numbers';
-import { twins, weighRivals, type Rival } from './rivals';
+import { getContrastRivals, weighRivals, type Rival } from './rivals';
 import { scriptOf, type Place, type ReadSection } from './script';
 import { triesThatCount, type Stumbles } from './tries';
 
@@ -37,8 +37,8 @@ function chainsOf(
   { accepted, expected }: Place,
   { inventory }: Hearing,
 ): number[][] {
-  const slips = twins(expected).map(({ syllable }) => syllable);
-  const chains = [...accepted, ...slips].map(syllable =>
+  const rivals = getContrastRivals(expected).map(({ syllable }) => syllable);
+  const chains = [...accepted, ...rivals].map(syllable =>
     inventory.statesOf(parseSyllable(syllable)),
   );
   return [

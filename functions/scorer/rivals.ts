@@ -12,8 +12,22 @@ import type { Likelihood } from './model';
 import { best } from './numbers';
 import type { Place } from './script';
 
-/** How a rival differs. `accent` is a known regional slip; `other` is any other initial or final. */
-export type RivalKind = 'tone' | 'neutral' | 'erhua' | 'accent' | 'other';
+/**
+ * Selects a rival's threshold. `nasal` is -n against -ng, whose gains are smaller than those of
+ * the remaining regional contrasts (`accent`). `other` is any other initial or final.
+ */
+export type RivalKind =
+  'tone' | 'neutral' | 'erhua' | 'nasal' | 'accent' | 'other';
+
+/** A contrast that is not listed has the kind `accent`. */
+const RIVAL_KIND_BY_CONTRAST: Partial<Record<Contrast, RivalKind>> = {
+  'in/ing': 'nasal',
+  'en/eng': 'nasal',
+  'an/ang': 'nasal',
+  'tone2/3': 'tone',
+  'tone1/4': 'tone',
+  erhua: 'erhua',
+};
 
 export interface Thresholds {
   /** The gain from which a rival is heard, in sections 1 and 2 and in section 3. */
@@ -39,16 +53,12 @@ type Candidate = Omit<Rival, 'gain'>;
 /** Every initial and final that go together. */
 export const BASES = SPELLINGS.map(spelling => parseSyllable(`${spelling}1`));
 
-export function twins(meant: Syllable): Candidate[] {
+/** Returns the syllables that differ from `expected` by one contrast. */
+export function getContrastRivals(expected: Syllable): Candidate[] {
   return CONTRASTS.flatMap(contrast => {
-    const syllable = twinOf(meant, contrast);
-    if (!syllable) return [];
-    if (contrast === 'erhua') return { syllable, contrast, kind: 'erhua' };
-    return {
-      syllable,
-      contrast,
-      kind: toneOf(syllable) === toneOf(meant) ? 'accent' : 'tone',
-    };
+    const syllable = twinOf(expected, contrast);
+    const kind = RIVAL_KIND_BY_CONTRAST[contrast] ?? 'accent';
+    return syllable ? { syllable, contrast, kind } : [];
   });
 }
 
@@ -100,7 +110,7 @@ export function weighRivals(
     likelihood(parseSyllable(syllable));
   const meant = best(accepted, fit) ?? expected;
   const rivals = [
-    ...twins(meant),
+    ...getContrastRivals(meant),
     ...otherTones(meant, fit),
     likeliestStranger(meant, likelihood),
   ]

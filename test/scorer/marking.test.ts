@@ -10,10 +10,17 @@ import { scriptOf, type ReadSection } from 'functions/scorer/script';
 import { talkScore } from 'functions/scorer/talkScore';
 import { parsePaper } from 'tools/scorer/paperFile';
 
-const BARS = { tone: 3, neutral: 3, erhua: 3, accent: 3, other: 6 };
+const KIND_THRESHOLDS = {
+  tone: 3,
+  neutral: 3,
+  erhua: 3,
+  nasal: 2,
+  accent: 3,
+  other: 6,
+};
 const THRESHOLDS = {
-  lists: BARS,
-  passage: BARS,
+  lists: KIND_THRESHOLDS,
+  passage: KIND_THRESHOLDS,
   clearWin: 2,
   headStarts: { shi4: 2 },
 };
@@ -68,6 +75,16 @@ describe('one syllable', () => {
   it('needs more proof of an unusual slip than of a regional one', () => {
     assert.deepEqual(faults(reading(2, 'na4 na4', 'la4 ka4', 5)), [
       'la4 flawed',
+    ]);
+  });
+
+  it('uses the nasal threshold for -n against -ng, and not for other contrasts', () => {
+    const expected = 'xing1 fen1 shan1 zha1';
+    const spoken = 'xin1 feng1 shang1 za1';
+    assert.deepEqual(faults(reading(2, expected, spoken, 2.5)), [
+      'xin1 flawed',
+      'feng1 flawed',
+      'shang1 flawed',
     ]);
   });
 

@@ -10,8 +10,13 @@ import { MODEL_FOLDER, speechFolderArgument } from './folders';
 import { readManifest, takesOf } from './speechFolder';
 import { hearTake, thresholdFor } from './trials';
 
-/** The share of rightly read syllables that each kind of rival may flag. */
-const FALSE_ALARMS = { tone: 0.009, accent: 0.006, other: 0.003 };
+/** Target false alarm rate for each rival kind, as a fraction of all correctly read syllables. */
+const FALSE_ALARM_RATES = {
+  tone: 0.008,
+  nasal: 0.003,
+  accent: 0.004,
+  other: 0.003,
+};
 const LONG_SYLLABLE_MS = 300;
 /** The dev split has no erhua and no neutral-tone word to calibrate on, so these are set high. */
 const UNCALIBRATED = { neutral: 7, erhua: 7 };
@@ -39,19 +44,19 @@ function headStartsFrom(folder: string): Thresholds['headStarts'] {
   );
 }
 
-/** A speaker's habits are real errors that the labels miss, so they set no threshold. */
-function thresholdsFor(
+/** Excludes each speaker's habits, which are true errors that the labels omit. */
+function calibrateThresholds(
   readings: readonly Reading[],
   headStarts: Thresholds['headStarts'],
-  shortestMs: number,
+  minDurationMs: number,
 ): Record<RivalKind, number> {
-  const zeros = { ...UNCALIBRATED, tone: 0, accent: 0, other: 0 };
+  const zeros = { ...UNCALIBRATED, tone: 0, nasal: 0, accent: 0, other: 0 };
   const thresholds = { lists: zeros, passage: zeros, clearWin: 0, headStarts };
-  const threshold = (kind: keyof typeof FALSE_ALARMS): number => {
+  const calibrateKind = (kind: keyof typeof FALSE_ALARM_RATES): number => {
     const leads = readings.flatMap(reading => {
       const habits = findHabits([reading]);
       const attempts = reading.attempts.filter(
-        ({ span }) => span.endMs - span.startMs >= shortestMs,
+        ({ span }) => span.endMs - span.startMs >= minDurationMs,
       );
       return attempts.map(attempt => {
         const rivals = attempt.rivals.filter(
@@ -65,12 +70,13 @@ function thresholdsFor(
         );
       });
     });
-    return rounded(thresholdFor(leads, FALSE_ALARMS[kind]));
+    return rounded(thresholdFor(leads, FALSE_ALARM_RATES[kind]));
   };
   return {
-    tone: threshold('tone'),
-    accent: threshold('accent'),
-    other: threshold('other'),
+    tone: calibrateKind('tone'),
+    nasal: calibrateKind('nasal'),
+    accent: calibrateKind('accent'),
+    other: calibrateKind('other'),
     ...UNCALIBRATED,
   };
 }
@@ -90,12 +96,12 @@ runCommand(async () => {
     );
   }
   // One voice reads the lists, which is too few, so the sentences' long syllables join it.
-  const lists = thresholdsFor(
+  const lists = calibrateThresholds(
     [...readings.lists, ...readings.passage],
     {},
     LONG_SYLLABLE_MS,
   );
-  const passage = thresholdsFor(readings.passage, headStarts, 0);
+  const passage = calibrateThresholds(readings.passage, headStarts, 0);
   const thresholds: Thresholds = {
     lists,
     passage,
