@@ -87,9 +87,8 @@ class Loss(nn.Module):
 
     def frame_loss(self, network: Network, encoded: Tensor, examples: list[Example]) -> Tensor:
         state = torch.cat([torch.from_numpy(example.state) for example in examples])
-        voice = torch.tensor([example.voice_index for example in examples]).repeat_interleave(
-            STEP_COUNT
-        )
+        voice_indexes = torch.tensor([example.voice_index for example in examples])
+        voice = voice_indexes.repeat_interleave(STEP_COUNT)
         scores = network.states(encoded).log_softmax(1)
         meant, said = scores.gather(1, torch.stack([state, STATE_PARTNER[state]], 1)).T
         heard = mix(meant, said, self.merger_log_odds.detach()[voice, STATE_PART[state]])
